@@ -11,11 +11,11 @@ export function computeFitSize({ width, height }, frame) {
   };
 }
 
-/** Centres the image on a black frame. */
-export function letterboxImage({ pixels, width, height }, frame) {
+/** Returns a black frame with the image centred in `area`, which starts at its top left corner. */
+export function letterboxImage({ pixels, width, height }, frame, area = frame) {
   const framed = createImage(frame);
-  const left = Math.floor((frame.width - width) / 2);
-  const top = Math.floor((frame.height - height) / 2);
+  const left = Math.floor((area.width - width) / 2);
+  const top = Math.floor((area.height - height) / 2);
   for (let row = 0; row < height; row++) {
     const sourceRow = pixels.subarray(row * width, (row + 1) * width);
     framed.pixels.set(sourceRow, (top + row) * frame.width + left);
@@ -24,8 +24,8 @@ export function letterboxImage({ pixels, width, height }, frame) {
 }
 
 /** Job that converts a bitmap ({ rgba, width, height }, unpremultiplied) to an image of `size`. */
-export function* convertBitmap(bitmap, size) {
-  const image = yield* scaleProgress(convertToGreyscale(bitmap), 0, 0.5);
+export function* convertBitmap(bitmap, size, options) {
+  const image = yield* scaleProgress(convertToGreyscale(bitmap, options), 0, 0.5);
   return yield* scaleProgress(resizeImage(image, size), 0.5, 1);
 }
 
