@@ -1,0 +1,34 @@
+import { clamp } from "../../utils/clamp";
+import { computeCenterHz } from "../frequencyRange";
+import { scaleProgress } from "../jobs";
+import { getResolutionPreset } from "../presets";
+import { synthesizeSignal } from "./capture/bandRecording";
+import { computePictureDurationS } from "./capture/capture";
+import { convertPowersToIntensities } from "./capture/pictureContrast";
+import { measurePixelPowers } from "./capture/pictureSpectrogram";
+import { findPictureStartS } from "./capture/pictureStart";
+
+/**
+ * Job that draws a capture snapshot as the preset `resolution`, during or after its recording.
+ * Returns `{ intensities, width, height, durationS }`: an upright 8-bit picture, top row first,
+ * and the time of it that was received. The rest is black.
+ */
+export function* analyzeCapture({ fMinHz, fMaxHz, readAudio }, resolution) {
+  const range = { fMinHz, fMaxHz };
+  const preset = getResolutionPreset(resolution);
+  const { width, height } = preset;
+  const presetDurationS = computePictureDurationS(preset, range);
+  const rowS = presetDurationS / height;
+  const { recording, toneHz, pictureStartS, endS } = readAudio();
+
+  const signalJob = synthesizeSignal(recording, pictureStartS + presetDurationS + 2 * rowS);
+  const signal = yield* scaleProgress(signalJob, 0, 0.2);
+  const startS = findPictureStartS(signal, toneHz, pictureStartS);
+  const rowCount = clamp(Math.round((endS - startS) / rowS), 0, height);
+  const startHz = fMinHz + toneHz - computeCenterHz(range);
+  const grid = { startS, rowS, rowCount, startHz, columnHz: (fMaxHz - fMinHz) / width, width };
+
+  const powers = yield* scaleProgress(measurePixelPowers(signal, grid), 0.2, 0.9);
+  const intensities = yield* scaleProgress(convertPowersToIntensities(powers, preset), 0.9, 1);
+  return { intensities, width, height, durationS: rowCount * rowS };
+}

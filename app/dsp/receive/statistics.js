@@ -1,0 +1,19 @@
+export function convertDbToPower(levelDb) {
+  return 10 ** (levelDb / 10);
+}
+
+/** Sum of values[start] to values[end - 1]. */
+export function computeSum(values, start, end) {
+  let sum = 0;
+  for (let index = start; index < end; index++) sum += values[index];
+  return sum;
+}
+
+/** The value at `fraction` (0-1) of an ascending array. */
+export function getQuantile(sortedValues, fraction) {
+  return sortedValues[Math.round(fraction * (sortedValues.length - 1))];
+}
+
+export function computeQuantile(values, fraction) {
+  return getQuantile(new Float64Array(values).sort(), fraction);
+}
