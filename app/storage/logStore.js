@@ -11,12 +11,12 @@ import { rebuildEntries } from "./logRecovery";
 import { truncateName, validateEntry } from "./logSchema";
 import { createTaskQueue } from "./taskQueue";
 
-/** Newest first. Ties keep their order explicitly, because Hermes's sort is not always stable. */
+/** Sorts in place, newest first. createdAt has one fixed format, so text order is time order. */
 function sortEntries(entries) {
-  return entries
-    .map((entry, index) => ({ entry, index, timeMs: Date.parse(entry.createdAt) }))
-    .sort((left, right) => right.timeMs - left.timeMs || left.index - right.index)
-    .map(({ entry }) => entry);
+  return entries.sort((left, right) => {
+    if (left.createdAt === right.createdAt) return 0;
+    return left.createdAt > right.createdAt ? -1 : 1;
+  });
 }
 
 function createEntry({ name = "", createdAt = Date.now(), ...fields }) {
