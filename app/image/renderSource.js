@@ -5,8 +5,8 @@ import { halveBitmap, renderBitmap, resampleBitmap, unpremultiplyBitmap } from "
 import { splitPaintableLines } from "./text";
 import { wrapLines } from "./wrapLines";
 
-/** Two halvings give each pixel the mean of 4x4 samples, which is close to an area average. */
-const MAX_HALVING_COUNT = 2;
+/** Up to this size each pixel is the mean of 4x4 samples; above it, for speed, of 2x2. */
+const MAX_PIXEL_COUNT_FOR_TWO_HALVINGS = 160 * 128;
 
 /** Maps the unrotated source onto the canvas, so that `crop` of the rotated source covers `size`. */
 function transformCanvas(canvas, { sourceSize, quarterTurns, crop, size }) {
@@ -30,7 +30,8 @@ export function* renderPhoto(picture, frame, maxSize) {
   const height = Math.min(crop.height, maxSize.height);
 
   const octaveCount = Math.round(Math.log2(Math.max(crop.width / width, crop.height / height)));
-  const halvingCount = Math.min(octaveCount, MAX_HALVING_COUNT);
+  const maxHalvingCount = width * height <= MAX_PIXEL_COUNT_FOR_TWO_HALVINGS ? 2 : 1;
+  const halvingCount = Math.min(octaveCount, maxHalvingCount);
   const mipIndex = octaveCount - halvingCount;
   const mipLevel = photo.getMipLevel(mipIndex);
   yield 0;

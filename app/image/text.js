@@ -3,7 +3,9 @@ export const MAX_LINE_COUNT = 4;
 
 const MISSING_GLYPH_ID = 0;
 const LINE_BREAK_PATTERN = /\r\n|[\n\r\u2028\u2029]/;
-const INVISIBLE_PATTERN = /^[\p{Cc}\p{Cf}]+$/u;
+
+/** Control and format characters, and surrogates left unpaired by a length limit. */
+const INVISIBLE_PATTERN = /^[\p{Cc}\p{Cf}\p{Cs}]+$/u;
 
 // A flag, or a code point with its marks, emoji modifiers, tags and joined emoji.
 // Hermes has no Intl.Segmenter.
