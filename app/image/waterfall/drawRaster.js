@@ -1,0 +1,74 @@
+import {
+  AlphaType,
+  ColorType,
+  FilterMode,
+  MipmapMode,
+  Skia,
+  TileMode,
+} from "@shopify/react-native-skia";
+import { COLOR_COUNT } from "../colorMaps";
+
+const COLOR_MAP_EFFECT = Skia.RuntimeEffect.Make(`
+  uniform shader intensities;
+  uniform shader colors;
+  uniform float blackLevel;
+  uniform float whiteLevel;
+
+  half4 main(float2 position) {
+    float intensity = intensities.eval(position).r;
+    float fraction = clamp((intensity - blackLevel) / (whiteLevel - blackLevel), 0.0, 1.0);
+    return colors.eval(float2(fraction * ${COLOR_COUNT - 1}.0 + 0.5, 0.5));
+  }
+`);
+
+function createImageShader(bytes, width, height, colorType) {
+  const data = Skia.Data.fromBytes(bytes);
+  const imageInfo = { width, height, colorType, alphaType: AlphaType.Opaque };
+  const image = Skia.Image.MakeImage(imageInfo, data, bytes.length / height);
+  const shader = image.makeShaderOptions(
+    TileMode.Clamp,
+    TileMode.Clamp,
+    FilterMode.Linear,
+    MipmapMode.None,
+  );
+  image.dispose();
+  data.dispose();
+  return shader;
+}
+
+/**
+ * Stretches the raster over (0, 0, width, height) through colorTable. blackLevel and whiteLevel
+ * are the intensities, as fractions of 255, that map to the first and last colour.
+ */
+export function drawRaster(canvas, raster, { width, height }, appearance) {
+  const { colorTable, blackLevel = 0, whiteLevel = 1, isMirrored, isFlipped } = appearance;
+  const childShaders = [
+    createImageShader(raster.readIntensities(), raster.width, raster.height, ColorType.Gray_8),
+    createImageShader(colorTable, COLOR_COUNT, 1, ColorType.RGBA_8888),
+  ];
+  const shader = COLOR_MAP_EFFECT.makeShaderWithChildren([blackLevel, whiteLevel], childShaders);
+  const paint = Skia.Paint();
+  paint.setShader(shader);
+
+  canvas.save();
+  canvas.translate(isMirrored ? width : 0, isFlipped ? height : 0);
+  canvas.scale(
+    (isMirrored ? -width : width) / raster.width,
+    (isFlipped ? -height : height) / raster.height,
+  );
+  canvas.drawRect(Skia.XYWHRect(0, 0, raster.width, raster.height), paint);
+  canvas.restore();
+
+  for (const skiaObject of [paint, shader, ...childShaders]) skiaObject.dispose();
+}
+
+/** Returns the PNG bytes of drawRaster's output. */
+export function encodeRasterPng(raster, size, appearance) {
+  const surface = Skia.Surface.Make(size.width, size.height);
+  drawRaster(surface.getCanvas(), raster, size, appearance);
+  const snapshot = surface.makeImageSnapshot();
+  const pngBytes = snapshot.encodeToBytes();
+  snapshot.dispose();
+  surface.dispose();
+  return pngBytes;
+}
