@@ -1,0 +1,7 @@
+import { useSettings } from "../../context/AppSettingsProvider";
+import { getResolutionPreset } from "../../dsp/presets";
+
+/** Returns the selected resolution preset. */
+export function useFrame() {
+  return useSettings((settings) => getResolutionPreset(settings.resolution));
+}
