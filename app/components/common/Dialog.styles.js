@@ -1,0 +1,16 @@
+import { createThemedStyles } from "../../theme/themes";
+import { RADII, SIZES } from "../../theme/tokens";
+
+export default createThemedStyles((theme) => ({
+  dialog: {
+    width: "86%",
+    maxWidth: SIZES.overlayMaxWidth,
+    maxHeight: "88%",
+    borderRadius: RADII.crt,
+    borderWidth: 1,
+    borderColor: theme.border,
+    backgroundColor: theme.card,
+  },
+  content: { gap: 10, padding: 20 },
+  actions: { gap: 8, marginTop: 6 },
+}));

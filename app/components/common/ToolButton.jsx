@@ -1,0 +1,40 @@
+import { View } from "react-native";
+import AppPressable from "./AppPressable";
+import AppText from "./AppText";
+import Icon from "./Icon";
+import useStyles from "./ToolButton.styles";
+
+/** A row of ToolButtons that wraps when the text is large. */
+export function ToolRow({ children }) {
+  const styles = useStyles();
+  return <View style={styles.row}>{children}</View>;
+}
+
+export function ToolButton({ icon, label, isActive = false, ...pressableProps }) {
+  const styles = useStyles();
+  const tone = isActive ? "accent" : "primary";
+  return (
+    <AppPressable
+      aria-label={label}
+      style={[styles.button, isActive && styles.active]}
+      {...pressableProps}
+    >
+      <Icon name={icon} size={16} tone={tone} />
+      <AppText variant="control" tone={tone}>
+        {label}
+      </AppText>
+    </AppPressable>
+  );
+}
+
+export function ToolToggle({ value, onChange, ...buttonProps }) {
+  return (
+    <ToolButton
+      accessibilityRole="switch"
+      aria-checked={value}
+      isActive={value}
+      onPress={() => onChange(!value)}
+      {...buttonProps}
+    />
+  );
+}

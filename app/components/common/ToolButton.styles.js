@@ -1,0 +1,21 @@
+import { createThemedStyles } from "../../theme/themes";
+import { RADII, SIZES } from "../../theme/tokens";
+
+export default createThemedStyles((theme) => ({
+  row: { flexDirection: "row", flexWrap: "wrap", gap: 6 },
+  button: {
+    flexGrow: 1,
+    minWidth: "23%",
+    minHeight: SIZES.touchTarget,
+    flexDirection: "row",
+    alignItems: "center",
+    justifyContent: "center",
+    gap: 4,
+    paddingHorizontal: 4,
+    borderRadius: RADII.control,
+    borderWidth: 1,
+    borderColor: theme.border,
+    backgroundColor: theme.card,
+  },
+  active: { borderColor: theme.accentBorder, backgroundColor: theme.accentTint },
+}));

@@ -1,0 +1,12 @@
+import { View } from "react-native";
+import useStyles from "./Crt.styles";
+
+/** The bezel of the viewfinder. It takes all the height that the controls leave. */
+export default function Crt({ children }) {
+  const styles = useStyles();
+  return (
+    <View style={styles.glow}>
+      <View style={styles.glass}>{children}</View>
+    </View>
+  );
+}

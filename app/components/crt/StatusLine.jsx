@@ -1,0 +1,41 @@
+import { View } from "react-native";
+import { useAnnouncement } from "../../hooks/useAnnouncement";
+import AppText from "../common/AppText";
+import Scanlines from "./Scanlines";
+import useStyles from "./StatusLine.styles";
+
+/** `status` comes from createStatus. `detail` and `children` sit on the right. */
+export default function StatusLine({ status, detail, detailTone = "secondary", children }) {
+  const styles = useStyles();
+  useAnnouncement(status.announcement);
+  return (
+    <View style={styles.container}>
+      <Scanlines />
+      <View style={styles.row}>
+        <View style={[styles.lamp, styles[status.tone]]} />
+        <AppText
+          variant="readout"
+          tone={status.tone === "warning" ? "warning" : "glow"}
+          style={styles.text}
+        >
+          {status.text}
+        </AppText>
+        <AppText
+          variant="tick"
+          tone={detailTone}
+          numberOfLines={1}
+          isFixedLayout
+          style={styles.detail}
+        >
+          {detail}
+        </AppText>
+        {children}
+      </View>
+      {status.hint && (
+        <AppText variant="caption" tone="secondary" isFixedLayout style={styles.hint}>
+          {status.hint}
+        </AppText>
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,23 @@
+import { createThemedStyles } from "../../theme/themes";
+
+function createLampStyle(color) {
+  return { backgroundColor: color, boxShadow: `0 0 6px ${color}` };
+}
+
+export default createThemedStyles((theme) => ({
+  container: { borderTopWidth: 1, borderTopColor: theme.accentTint },
+  row: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: 7,
+    paddingHorizontal: 14,
+    paddingVertical: 9,
+  },
+  lamp: { width: 7, height: 7, borderRadius: 4 },
+  normal: createLampStyle(theme.accent),
+  onAir: createLampStyle(theme.danger),
+  warning: createLampStyle(theme.warning),
+  text: { flexShrink: 1 },
+  detail: { flex: 1, textAlign: "right" },
+  hint: { marginTop: -6, paddingLeft: 28, paddingRight: 14, paddingBottom: 9 },
+}));

@@ -1,0 +1,7 @@
+import { StyleSheet } from "react-native";
+import { SIZES } from "../../theme/tokens";
+
+export default StyleSheet.create({
+  viewfinder: { flexGrow: 1, marginHorizontal: -SIZES.screenPadding },
+  waterfall: { flex: 1 },
+});
