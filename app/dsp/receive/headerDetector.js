@@ -6,15 +6,20 @@ import { computeQuantile, convertDbToPower } from "./statistics";
 const HOLD_S = 0.5;
 export const HOLD_FRAME_COUNT = Math.ceil(HOLD_S / ROW_DURATION_S);
 
-/** A frame this far under the tone holds only its edge or its echo. */
+/** A frame under this level holds less than half of a tone, or only its echo. */
+const ON_RATIO = convertDbToPower(-5);
+
+/** A tone that has been held may fade to this level. */
 const OFF_RATIO = convertDbToPower(-10);
 
-/** At this level the tone is still on, even while interference hides that it is the only peak. */
-const FULL_LEVEL_RATIO = convertDbToPower(-3);
+const MAX_DRIFT_HZ = BIN_WIDTH_HZ;
 
-const MAX_DRIFT_HZ = 1.5 * BIN_WIDTH_HZ;
+/** Over STEADY_FRAME_COUNT frames, a sine varies less than this, and a painted line more. */
+const STEADY_FRAME_COUNT = 5;
+const STEADY_POWER_RATIO = convertDbToPower(2);
+const STEADY_DRIFT_HZ = 0.5;
 
-/** Returns `{ power, frequencyHz }` if all of `peaks` belong to one steady tone, or else null. */
+/** Returns `{ power, frequencyHz }` if all of `peaks` belong to one tone, or else null. */
 function findHeldTone(peaks, centerHz) {
   if (peaks.length < HOLD_FRAME_COUNT || !peaks.every((peak) => peak.isTone)) return null;
   const powers = peaks.map((peak) => peak.power);
@@ -22,16 +27,25 @@ function findHeldTone(peaks, centerHz) {
   const power = computeQuantile(powers, 0.5);
   const frequencyHz = computeQuantile(frequenciesHz, 0.5);
   const isHeld =
-    Math.min(powers[0], powers[powers.length - 1]) >= OFF_RATIO * power &&
+    Math.min(powers[0], powers[powers.length - 1]) >= ON_RATIO * power &&
     Math.round(Math.abs(frequencyHz - centerHz)) <= MAX_TUNING_ERROR_HZ &&
     frequenciesHz.every((peakHz) => Math.abs(peakHz - frequencyHz) <= MAX_DRIFT_HZ);
   return isHeld ? { power, frequencyHz } : null;
 }
 
+function arePeaksSteady(peaks) {
+  const powers = peaks.map((peak) => peak.power);
+  const frequenciesHz = peaks.map((peak) => peak.frequencyHz);
+  return (
+    Math.max(...powers) <= STEADY_POWER_RATIO * Math.min(...powers) &&
+    Math.max(...frequenciesHz) <= STEADY_DRIFT_HZ + Math.min(...frequenciesHz)
+  );
+}
+
 /**
- * Finds steady tones at the centre of the range. `pushFrame(binPowers, timeS)` takes each frame
- * with the time of its centre. Per tone, it calls `onToneHeld({ power, frequencyHz, startS,
- * heldS })` after HOLD_S, then `onToneEnd(endS)`, unless a stronger tone replaces it first.
+ * Finds tones at the centre of the range. `pushFrame(binPowers, timeS)` takes each frame with the
+ * time of its centre. Per tone, it calls `onToneHeld({ power, frequencyHz, startS, heldS })` after
+ * HOLD_S, then `onToneEnd({ endS, wasSteady })`, unless a stronger tone replaces it first.
  */
 export function createHeaderDetector(range, { onToneHeld, onToneEnd }) {
   const measureCenterPeak = createCenterPeakMeter(range);
@@ -39,18 +53,28 @@ export function createHeaderDetector(range, { onToneHeld, onToneEnd }) {
   const recentPeaks = [];
   let activeTone = null;
   let lastOnS = 0;
+  let wasSteady = false;
   let previousPower = 0;
   // The lowest level of two consecutive frames since the last tone. A new tone must rise above
   // it, so a carrier is not reported again each time a stronger signal uncovers it.
   let troughPower = 0;
 
   function trackActiveTone({ power, isTone }, timeS) {
-    if (power >= activeTone.power * (isTone ? OFF_RATIO : FULL_LEVEL_RATIO)) {
+    if (power >= activeTone.power * (isTone ? OFF_RATIO : ON_RATIO)) {
       lastOnS = timeS;
     } else if (timeS - lastOnS > 1.5 * ROW_DURATION_S) {
       activeTone = null;
-      onToneEnd(lastOnS + ROW_DURATION_S / 2);
+      onToneEnd({ endS: lastOnS + ROW_DURATION_S / 2, wasSteady });
     }
+  }
+
+  function startTone(tone, timeS) {
+    activeTone = tone;
+    lastOnS = timeS;
+    wasSteady = false;
+    troughPower = Infinity;
+    const startS = timeS - (HOLD_FRAME_COUNT - 0.5) * ROW_DURATION_S;
+    onToneHeld({ ...tone, startS, heldS: timeS + ROW_DURATION_S });
   }
 
   function pushFrame(binPowers, timeS) {
@@ -61,12 +85,9 @@ export function createHeaderDetector(range, { onToneHeld, onToneEnd }) {
     if (activeTone) trackActiveTone(peak, timeS);
 
     const tone = findHeldTone(recentPeaks, centerHz);
-    if (!tone || troughPower > OFF_RATIO * tone.power) return;
-    activeTone = tone;
-    lastOnS = timeS;
-    troughPower = Infinity;
-    const startS = timeS - (HOLD_FRAME_COUNT - 0.5) * ROW_DURATION_S;
-    onToneHeld({ ...tone, startS, heldS: timeS + ROW_DURATION_S });
+    if (!tone) return;
+    if (troughPower <= OFF_RATIO * tone.power) startTone(tone, timeS);
+    wasSteady ||= arePeaksSteady(recentPeaks.slice(-STEADY_FRAME_COUNT));
   }
 
   return { pushFrame };

@@ -7,9 +7,8 @@ const MIN_BINS_PER_BAND = 2;
 /** Three seconds: the hold of a header tone, and the background before it. */
 const MAX_FRAME_COUNT = 36;
 
-/** Mean power of each band over `frames`. */
-export function averageFrames(frames) {
-  const frameCount = frames.length;
+/** Mean power of each band over frameCount frames; those that `frames` lacks count as silent. */
+export function averageFrames(frames, frameCount = frames.length) {
   const bandCount = frames[0].length;
   const meanPowers = new Float64Array(bandCount);
   for (const bandPowers of frames) {

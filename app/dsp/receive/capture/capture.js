@@ -99,6 +99,14 @@ export function createCapture(range, tone, detectWideband) {
     };
   }
 
-  const { recordFrame } = recorder;
-  return { tone, startPicture, pushFrame, recordFrame, endRecording, getStatus, createSnapshot };
+  return {
+    tone,
+    startPicture,
+    pushFrame,
+    recordFrame: recorder.recordFrame,
+    endRecording,
+    getStatus,
+    isPictureComplete: () => state === "complete" && preset !== null,
+    createSnapshot,
+  };
 }

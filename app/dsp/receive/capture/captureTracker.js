@@ -5,14 +5,14 @@ import { createCapture } from "./capture";
 import { createWidebandDetector } from "./widebandDetector";
 
 /** A header tone is at the picture's peak level, so a line in that picture is weaker than this. */
-const MAX_LINE_RATIO = convertDbToPower(-12);
+const MAX_LINE_RATIO = convertDbToPower(-4);
 
 /**
  * Decides which tones are header tones, and keeps one capture open for the latest of them.
  *
- * A thin line down the middle of a picture is also a tone. A tone that is much weaker than the
- * open capture's header is therefore ignored while that picture is arriving. After it, the tone
- * is a candidate, which is accepted if it ends within the length of a header tone.
+ * A thin line down the middle of a picture is also a tone. A tone that is weaker than the open
+ * capture's header is therefore only a candidate. It is accepted when it ends, if it was no longer
+ * than a header tone, and either was as steady as one or came after the picture was complete.
  */
 export function createCaptureTracker(range, { onHeaderTone, onCapture }) {
   const bandHistory = createBandHistory(range);
@@ -50,14 +50,13 @@ export function createCaptureTracker(range, { onHeaderTone, onCapture }) {
   }
 
   function handleToneHeld(tone) {
-    const mayBeLine = capture !== null && tone.power < MAX_LINE_RATIO * capture.tone.power;
-    if (mayBeLine && capture.getStatus().state === "receiving") return;
     candidate = createCapture(range, tone, createWidebandDetector(bandHistory, tone));
-    if (!mayBeLine) acceptCandidate();
+    if (!capture || tone.power >= MAX_LINE_RATIO * capture.tone.power) acceptCandidate();
   }
 
-  function handleToneEnd(endS) {
-    if (candidate) acceptCandidate();
+  function handleToneEnd({ endS, wasSteady }) {
+    if (candidate && (wasSteady || !capture || capture.isPictureComplete())) acceptCandidate();
+    candidate = null;
     capture?.startPicture(endS);
   }
 
