@@ -1,6 +1,7 @@
 import { scaleProgress } from "../jobs";
 import { convertSamplesToMs } from "../timing";
 import { encodeClassic } from "./classicEncoder";
+import { encodeEnhanced } from "./enhance/enhanceEncoder";
 import { createNormalizingWriter } from "./level";
 import { mixTones } from "./tones";
 import { planTransmission } from "./transmissionPlan";
@@ -59,7 +60,8 @@ export function* encodeTransmission(image, options) {
 
   const writer = createNormalizingWriter(samples.subarray(pictureStart, pictureEnd));
   const orientedImage = orientImage(image, { sideband, flip });
-  const pictureJob = encodeClassic(orientedImage, { fMinHz, fMaxHz, random }, writer.appendBlock);
+  const encodePicture = options.enhance ? encodeEnhanced : encodeClassic;
+  const pictureJob = encodePicture(orientedImage, { fMinHz, fMaxHz, random }, writer.appendBlock);
   yield* scaleProgress(pictureJob, 0, 0.9);
   yield* scaleProgress(writer.normalize(), 0.9, 0.97);
   yield* scaleProgress(mixTones(samples, tones), 0.97, 1);
