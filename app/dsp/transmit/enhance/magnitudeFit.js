@@ -1,10 +1,23 @@
-import { createFrameTransform } from "./frameTransform";
+import { assignRandomPhases } from "../randomPhases";
+import { createFrameTransform, SINE_FRAME_STEP } from "./frameTransform";
 
 const WINDOW_EXPONENT = 3;
+const WINDOW_MEAN_SQUARE = 5 / 16;
 const CORRECTION_GAIN = 1.1;
 
 /** Keeps the division finite for a silent bin. */
 const MIN_POWER = 1e-24;
+
+/** Job that adds an inverse FFT of the targets with random phase: the start for fitMagnitudes. */
+export function* synthesizeRandomPhase(signal, targets, grid, random) {
+  const { addFrame } = createFrameTransform(grid, 1);
+  const spectrum = new Float64Array(2 * grid.frameLength);
+  for (let frame = 0; frame < grid.frameCount; frame += SINE_FRAME_STEP) {
+    yield frame / grid.frameCount;
+    assignRandomPhases(targets[frame], random, spectrum.subarray(2 * grid.firstBin));
+    addFrame(signal, frame, spectrum, 1 / Math.sqrt(WINDOW_MEAN_SQUARE));
+  }
+}
 
 /** Replaces each bin with the change that gives it the target magnitude, or 0 outside the range. */
 function computeCorrection(spectrum, firstBin, target) {

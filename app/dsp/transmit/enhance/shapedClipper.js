@@ -1,10 +1,8 @@
 import { scaleProgress } from "../../jobs";
-import { createFrameTransform } from "./frameTransform";
+import { createFrameTransform, SINE_FRAME_STEP } from "./frameTransform";
 import { clipPeaks } from "./peakClipper";
 
-// Sine windows at half overlap reconstruct exactly, so every second frame is enough.
-const WINDOW_EXPONENT = 1;
-const FRAME_STEP = 2;
+const VALUES_PER_STEP = 16384;
 
 /** Weight of a black bin, which bounds the gain in a frame that is nearly all black. */
 const MIN_WEIGHT = 0.002;
@@ -41,13 +39,13 @@ function weightSpectrum(spectrum, firstBin, target) {
 export function* clipPeaksShaped(signal, targets, grid, clipOptions) {
   const change = signal.slice();
   yield* scaleProgress(clipPeaks(change, grid, clipOptions), 0, 0.3);
-  for (let start = 0; start < signal.length; start += 16384) {
-    subtractSection(signal, change, start, Math.min(signal.length, start + 16384));
+  for (let start = 0; start < signal.length; start += VALUES_PER_STEP) {
+    subtractSection(signal, change, start, Math.min(signal.length, start + VALUES_PER_STEP));
     yield 0.3;
   }
 
-  const { analyzeFrame, addFrame } = createFrameTransform(grid, WINDOW_EXPONENT);
-  for (let frame = 0; frame < grid.frameCount; frame += FRAME_STEP) {
+  const { analyzeFrame, addFrame } = createFrameTransform(grid, 1);
+  for (let frame = 0; frame < grid.frameCount; frame += SINE_FRAME_STEP) {
     yield 0.3 + (0.7 * frame) / grid.frameCount;
     const spectrum = analyzeFrame(change, frame);
     const gain = weightSpectrum(spectrum, grid.firstBin, targets[frame]);

@@ -2,6 +2,9 @@ import { clamp } from "../../../utils/clamp";
 import { scaleProgress } from "../../jobs";
 import { applyToneCurve, chooseToneCurve } from "./toneCurve";
 
+/** Pixels are interpolated linearly, but an edge between two large pixels is no wider than this. */
+const MAX_EDGE_CELL_COUNT = 4;
+
 // An unsharp mask offsets part of the blur that the receiver's window adds.
 const SHARPEN_AMOUNT = 0.5;
 const SHARPEN_CELL_COUNT = 7;
@@ -20,9 +23,10 @@ function addBoxTaps(taps, { center, size, pixelCount }, gain) {
 /** Pixel weights along one axis for the grid cell at `center`; all lengths are in pixels. */
 function computeCellTaps(center, cellSize, pixelCount) {
   const taps = new Map();
-  const blurSize = Math.max(1, SHARPEN_CELL_COUNT * cellSize);
+  const blurSize = SHARPEN_CELL_COUNT * cellSize;
+  const size = clamp(1, cellSize, MAX_EDGE_CELL_COUNT * cellSize);
   addBoxTaps(taps, { center, size: blurSize, pixelCount }, -SHARPEN_AMOUNT);
-  addBoxTaps(taps, { center, size: Math.max(1, cellSize), pixelCount }, 1 + SHARPEN_AMOUNT);
+  addBoxTaps(taps, { center, size, pixelCount }, 1 + SHARPEN_AMOUNT);
   return { firstIndex: Math.min(...taps.keys()), weights: Array.from(taps.values()) };
 }
 
