@@ -6,6 +6,9 @@ import { ThemeContext, THEMES } from "../theme/themes";
 import { showErrorToast, STORAGE_ADVICE } from "../utils/toasts";
 import { useServices } from "./ServicesProvider";
 
+/** A slider changes its setting on every frame; the file is written at most this often. */
+const SAVE_INTERVAL_MS = 200;
+
 const SettingsContext = createContext(null);
 
 /** Loads the stored settings into an observable store that writes each change back. */
@@ -13,8 +16,17 @@ async function loadSettingsState(fileStore) {
   const { loadSettings, saveSettings } = createSettingsStore(fileStore);
   const storedSettings = await loadSettings();
   const settingsState = createStore(() => storedSettings);
-  settingsState.subscribe((settings) => {
-    saveSettings(settings).catch(() => showErrorToast("Couldn't save settings", STORAGE_ADVICE));
+  let saveTimeoutId = null;
+
+  function saveLatestSettings() {
+    saveTimeoutId = null;
+    saveSettings(settingsState.getState()).catch(() =>
+      showErrorToast("Couldn't save settings", STORAGE_ADVICE),
+    );
+  }
+
+  settingsState.subscribe(() => {
+    saveTimeoutId ??= setTimeout(saveLatestSettings, SAVE_INTERVAL_MS);
   });
   return settingsState;
 }

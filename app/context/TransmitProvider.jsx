@@ -9,12 +9,12 @@ import { useTextTypeface } from "./TypefaceProvider";
 const TransmitContext = createContext(null);
 
 export function TransmitProvider({ children }) {
-  const { audioOut, fileStore } = useServices();
+  const { audioOut, audioRoute, fileStore } = useServices();
   const settingsState = useSettingsState();
   const typeface = useTextTypeface();
   const [audioCache] = useState(() => createAudioCache(fileStore));
   const [transmitter] = useState(() =>
-    createTransmitter({ audioOut, audioCache, settingsState, typeface }),
+    createTransmitter({ audioOut, audioRoute, audioCache, settingsState, typeface }),
   );
 
   useEffect(() => {

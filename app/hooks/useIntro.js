@@ -2,7 +2,7 @@ import { useEffect, useState } from "react";
 import { BackHandler, Platform } from "react-native";
 import { useUpdateSettings } from "../context/AppSettingsProvider";
 
-/** The intro's page and choices. Nothing is stored before the end, so Skip leaves the defaults. */
+/** The intro's page and choices. A choice is stored by its page's button, never by Skip. */
 export function useIntro() {
   const updateSettings = useUpdateSettings();
   const [pageIndex, setPageIndex] = useState(0);
@@ -17,18 +17,22 @@ export function useIntro() {
     return () => subscription.remove();
   }, [pageIndex]);
 
+  function showNextPage() {
+    setPageIndex(pageIndex + 1);
+  }
+
+  function confirmEncoder() {
+    updateSettings({ enhanceEnabled, autoContrastEnabled: enhanceEnabled });
+    showNextPage();
+  }
+
   return {
     pageIndex,
     enhanceEnabled,
     setEnhanceEnabled,
-    showNextPage: () => setPageIndex(pageIndex + 1),
+    showNextPage,
+    confirmEncoder,
     skipIntro: () => updateSettings({ introCompleted: true }),
-    finishIntro: (callsign) =>
-      updateSettings({
-        introCompleted: true,
-        enhanceEnabled,
-        autoContrastEnabled: enhanceEnabled,
-        callsign,
-      }),
+    finishIntro: (callsign) => updateSettings({ introCompleted: true, callsign }),
   };
 }

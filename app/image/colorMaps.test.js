@@ -20,6 +20,6 @@ test("the grey palette is the identity", () => {
   expect(readColor(createColorTable("grey"), 100)).toEqual([100, 100, 100]);
 });
 
-test("the phosphor palette passes through phosphorColor", () => {
-  expect(readColor(createColorTable("phosphor", "#ffaa00"), 128)).toEqual([255, 170, 1]);
+test("the phosphor palette has the hue of phosphorColor", () => {
+  expect(readColor(createColorTable("phosphor", "#c86400"), 170)).toEqual([170, 85, 0]);
 });

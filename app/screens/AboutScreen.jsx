@@ -11,7 +11,7 @@ export default function AboutScreen() {
           <ContentRow
             icon="lock-closed-outline"
             label="No data is collected"
-            description="Pictures and sound are processed on this phone. Glowfall has no account and never uses the network."
+            description="Pictures and sound are processed on this phone. Glowfall has no account and never uses the network. Your phone's own backup may include the log."
           />
         </SettingsGroup>
         <SettingsGroup title="Credits">

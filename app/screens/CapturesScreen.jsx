@@ -14,7 +14,7 @@ export default function CapturesScreen() {
         renderItem={({ item }) => <CaptureCard capture={item} />}
         ListHeaderComponent={
           <AppText variant="caption" tone="secondary">
-            These stay until Glowfall closes. Save the ones you want to keep.
+            Unsaved pictures are lost when Glowfall closes.
           </AppText>
         }
         initialNumToRender={2}

@@ -13,7 +13,7 @@ export default function IntroScreen() {
         <EncoderPage
           enhanceEnabled={intro.enhanceEnabled}
           onChange={intro.setEnhanceEnabled}
-          onContinue={intro.showNextPage}
+          onContinue={intro.confirmEncoder}
         />
       )}
       {intro.pageIndex === 2 && <CallsignPage onFinish={intro.finishIntro} />}

@@ -11,13 +11,13 @@ export const BLOCK_TIMEOUT_MS = 1000;
 export function createAudioIn(audioSession) {
   /**
    * Requests the permission and starts capture, after stopping any playback or capture. Calls
-   * onStart() before the first block, onSamples(samples, sampleRateHz) for each block, and
-   * onEnd({ reason, cause }) with reason "denied", "interrupted" or "failed".
+   * onSamples(samples, sampleRateHz) for each block, and onEnd({ reason, cause }) with reason
+   * "denied", "interrupted" or "failed".
    */
-  function start({ onStart, onSamples, onEnd }) {
+  function start({ onSamples, onEnd }) {
     let stream = null;
     let subscription = null;
-    let hasStarted = false;
+
     const operation = audioSession.beginOperation({ onRelease: releaseStream, onEnd });
 
     function releaseStream() {
@@ -30,10 +30,7 @@ export function createAudioIn(audioSession) {
 
     function handleBlock({ data, sampleRate }) {
       operation.setWatchdog(BLOCK_TIMEOUT_MS, createInterruption("system"));
-      if (!hasStarted && operation.isActive()) {
-        hasStarted = true;
-        onStart();
-      }
+
       if (operation.isActive()) onSamples(new Float32Array(data), sampleRate);
     }
 

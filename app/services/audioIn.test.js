@@ -21,7 +21,7 @@ let audioIn;
 let audioOut;
 
 function requestCapture() {
-  const callbacks = { onStart: jest.fn(), onSamples: jest.fn(), onEnd: jest.fn() };
+  const callbacks = { onSamples: jest.fn(), onEnd: jest.fn() };
   return { ...callbacks, ...audioIn.start(callbacks) };
 }
 
@@ -47,10 +47,9 @@ describe("capture", () => {
     expect(sampleRateHz).toBe(rateHz);
   });
 
-  test("a minute of silence has one start and no end", async () => {
-    const { onStart, onEnd } = await startCapture();
+  test("a minute of silence does not end the capture", async () => {
+    const { onEnd } = await startCapture();
     await advanceTime(60000);
-    expect(onStart).toHaveBeenCalledTimes(1);
     expect(onEnd).not.toHaveBeenCalled();
   });
 
@@ -80,11 +79,11 @@ describe("permission", () => {
   beforeEach(() => audioDevice.configure({ permission: "undetermined" }));
 
   test("a prompt that stays open for a minute is no interruption or timeout", async () => {
-    const { onStart, onEnd } = requestCapture();
+    const { onSamples, onEnd } = requestCapture();
     await advanceTime(60000);
     audioDevice.answerPermissionPrompt(true);
     await advanceTime(FIRST_BLOCK_MS);
-    expect(onStart).toHaveBeenCalled();
+    expect(onSamples).toHaveBeenCalled();
     expect(onEnd).not.toHaveBeenCalled();
   });
 
@@ -145,13 +144,6 @@ describe("interruptions", () => {
   });
 });
 
-test("stop() inside onStart suppresses the first block", async () => {
-  const { onStart, onSamples, stop } = requestCapture();
-  onStart.mockImplementation(stop);
-  await advanceTime(2 * FIRST_BLOCK_MS);
-  expect(onSamples).not.toHaveBeenCalled();
-});
-
 test("capture started right after a send is stopped keeps running", async () => {
   const playback = audioOut.play(URI, { onStart: jest.fn(), onEnd: jest.fn() });
   await advanceTime(500);
@@ -174,7 +166,6 @@ describe.each(STOP_DELAYS_MS)("%i ms after start()", (delayMs) => {
     jest.clearAllMocks();
     await advanceTime(2 * START_TIMEOUT_MS);
     expect(audioDevice.listRunningStreams()).toEqual([]);
-    expect(capture.onStart).not.toHaveBeenCalled();
     expect(capture.onSamples).not.toHaveBeenCalled();
     expect(capture.onEnd).not.toHaveBeenCalled();
   });

@@ -13,7 +13,7 @@ let audioIn;
 let audioRoute;
 
 async function startCapture() {
-  audioIn.start({ onStart: jest.fn(), onSamples: jest.fn(), onEnd: jest.fn() });
+  audioIn.start({ onSamples: jest.fn(), onEnd: jest.fn() });
   await jest.advanceTimersByTimeAsync(200);
 }
 

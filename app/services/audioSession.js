@@ -1,7 +1,7 @@
 import { getRecordingPermissionsAsync, requestRecordingPermissionsAsync } from "expo-audio";
 import { AppState } from "react-native";
 
-import { createTaskQueue } from "../storage/taskQueue";
+import { createTaskQueue } from "../utils/taskQueue";
 import { createAudioOperation, createInterruption, FAILED } from "./audioOperation";
 
 export const START_TIMEOUT_MS = 4000;

@@ -9,7 +9,7 @@ import { createLogIndex } from "./logIndex";
 import { getImagePath, getTombstonePath, resolveImagePath, TOMBSTONE_DIRECTORY } from "./logPaths";
 import { rebuildEntries } from "./logRecovery";
 import { truncateName, validateEntry } from "./logSchema";
-import { createTaskQueue } from "./taskQueue";
+import { createTaskQueue } from "../utils/taskQueue";
 
 /** Sorts in place, newest first. createdAt has one fixed format, so text order is time order. */
 function sortEntries(entries) {

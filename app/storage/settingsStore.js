@@ -1,6 +1,6 @@
 import { createJsonFile } from "./jsonFile";
 import { parseSettings, SETTINGS_VERSION } from "./settingsSchema";
-import { createTaskQueue } from "./taskQueue";
+import { createTaskQueue } from "../utils/taskQueue";
 
 export const SETTINGS_PATH = "documents/settings.json";
 export const DEFAULT_SETTINGS = parseSettings({});

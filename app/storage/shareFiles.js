@@ -5,7 +5,7 @@ import { AUDIO_DIRECTORY } from "./audioCache";
 import { deleteOnFailure } from "./cleanup";
 import { createFileStem } from "./fileName";
 import { resolveImagePath } from "./logPaths";
-import { createTaskQueue } from "./taskQueue";
+import { createTaskQueue } from "../utils/taskQueue";
 
 const DEFAULT_STEM = "Glowfall";
 const PNG_FORMAT = { directory: "cache/shared", extension: "png", mimeType: "image/png" };

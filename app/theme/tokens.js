@@ -21,7 +21,7 @@ export const SIZES = {
   touchTarget: 44,
   headerButton: 38,
   primaryButton: 80,
-  sideControl: 50,
+  sideControl: 48,
   crtMinHeight: 220,
   screenPadding: 14,
   overlayMaxWidth: 480,

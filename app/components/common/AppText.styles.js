@@ -27,7 +27,12 @@ export default createThemedStyles((theme) => ({
   primary: { color: theme.text },
   secondary: { color: theme.textSecondary },
   accent: { color: theme.accent },
-  glow: { color: theme.accent, textShadowColor: theme.accentBorder, textShadowRadius: 8 },
+  glow: {
+    color: theme.accent,
+    textShadowColor: theme.accentBorder,
+    textShadowOffset: { width: 0, height: 0 },
+    textShadowRadius: 8,
+  },
   onAccent: { color: theme.textOnAccent },
   warning: { color: theme.warning },
   danger: { color: theme.danger },

@@ -11,7 +11,11 @@ export default function Dialog({ icon, tone, title, message, onCancel, children 
   return (
     <Overlay justifyContent="center" onClose={onCancel}>
       <View onAccessibilityEscape={onCancel} style={styles.dialog}>
-        <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
+        <ScrollView
+          alwaysBounceVertical={false}
+          style={styles.scrollView}
+          contentContainerStyle={styles.content}
+        >
           <IconTile name={icon} tone={tone} />
           <AppText accessibilityRole="header" variant="heading">
             {title}

@@ -11,6 +11,7 @@ export default createThemedStyles((theme) => ({
     borderColor: theme.border,
     backgroundColor: theme.card,
   },
+  scrollView: { flexGrow: 0 },
   content: { gap: 10, padding: 20 },
   actions: { gap: 8, marginTop: 6 },
 }));

@@ -11,5 +11,5 @@ export default StyleSheet.create({
     paddingVertical: 8,
   },
   title: { fontSize: 14, textAlign: "center" },
-  message: { maxWidth: 290, fontSize: 14, lineHeight: 20, textAlign: "center" },
+  message: { maxWidth: 270, marginBottom: 6, fontSize: 14, lineHeight: 20, textAlign: "center" },
 });

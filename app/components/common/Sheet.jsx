@@ -24,6 +24,7 @@ export default function Sheet({ title, footer, onClose, children }) {
         <ScrollView
           alwaysBounceVertical={false}
           keyboardShouldPersistTaps="handled"
+          style={styles.scrollView}
           contentContainerStyle={styles.content}
         >
           {children}

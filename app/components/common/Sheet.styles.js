@@ -20,5 +20,6 @@ export default createThemedStyles((theme) => ({
     padding: 16,
     paddingBottom: 12,
   },
+  scrollView: { flexGrow: 0 },
   content: { gap: 12, paddingHorizontal: 16, paddingBottom: 14 },
 }));

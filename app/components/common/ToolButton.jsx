@@ -1,13 +1,27 @@
+import { Children } from "react";
 import { View } from "react-native";
 import AppPressable from "./AppPressable";
 import AppText from "./AppText";
 import Icon from "./Icon";
 import useStyles from "./ToolButton.styles";
 
-/** A row of ToolButtons that wraps when the text is large. */
+/** Share of the row, in percent, that the buttons divide equally; the rest covers the gaps. */
+const BUTTONS_WIDTH_PERCENT = 92;
+
+/** A row of equally wide ToolButtons that wraps when the text is large. */
 export function ToolRow({ children }) {
   const styles = useStyles();
-  return <View style={styles.row}>{children}</View>;
+  const cellStyle = {
+    flexGrow: 1,
+    minWidth: `${BUTTONS_WIDTH_PERCENT / Children.count(children)}%`,
+  };
+  return (
+    <View style={styles.row}>
+      {Children.map(children, (button) => (
+        <View style={cellStyle}>{button}</View>
+      ))}
+    </View>
+  );
 }
 
 export function ToolButton({ icon, label, isActive = false, ...pressableProps }) {

@@ -2,10 +2,8 @@ import { createThemedStyles } from "../../theme/themes";
 import { RADII, SIZES } from "../../theme/tokens";
 
 export default createThemedStyles((theme) => ({
-  row: { flexDirection: "row", flexWrap: "wrap", gap: 6 },
+  row: { flexDirection: "row", flexWrap: "wrap", gap: 6, marginBottom: 3 },
   button: {
-    flexGrow: 1,
-    minWidth: "23%",
     minHeight: SIZES.touchTarget,
     flexDirection: "row",
     alignItems: "center",

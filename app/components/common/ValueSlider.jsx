@@ -5,7 +5,7 @@ import AppText from "./AppText";
 import styles from "./ValueSlider.styles";
 
 /** A slider between its label and its readout. `limits` is { min, max }. */
-export default function ValueSlider({ label, valueText, limits, onChange, ...sliderProps }) {
+export default function ValueSlider({ label, value, valueText, limits, onChange, ...sliderProps }) {
   const theme = useTheme();
   return (
     <View style={[styles.row, sliderProps.disabled && styles.disabled]}>
@@ -15,12 +15,13 @@ export default function ValueSlider({ label, valueText, limits, onChange, ...sli
       <Slider
         accessibilityLabel={label}
         accessibilityValue={{ text: valueText }}
-        minimumValue={limits.min}
-        maximumValue={limits.max}
+        // Offsets from the minimum, because Slider treats a value of 0 as unset.
+        value={value - limits.min}
+        maximumValue={limits.max - limits.min}
         minimumTrackTintColor={theme.accent}
         maximumTrackTintColor={theme.borderStrong}
         thumbTintColor={theme.accent}
-        onValueChange={onChange}
+        onValueChange={(offset) => onChange(limits.min + offset)}
         style={styles.slider}
         {...sliderProps}
       />

@@ -12,7 +12,7 @@ export default createThemedStyles((theme) => ({
   },
   sideControl: { width: 116, alignItems: "center", gap: 5 },
   tile: {
-    minWidth: SIZES.sideControl,
+    width: SIZES.sideControl * 1.25,
     height: SIZES.sideControl,
     alignItems: "center",
     justifyContent: "center",
@@ -24,7 +24,7 @@ export default createThemedStyles((theme) => ({
     borderColor: theme.borderStrong,
     backgroundColor: theme.background,
   },
-  thumbnail: { position: "absolute", height: SIZES.sideControl },
+  thumbnail: { position: "absolute", height: SIZES.sideControl - 2 },
   badge: {
     position: "absolute",
     top: -6,

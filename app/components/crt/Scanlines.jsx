@@ -1,6 +1,6 @@
-import { StyleSheet } from "react-native";
-import Svg, { Line } from "react-native-svg";
+import { Line } from "react-native-svg";
 import { COLORS } from "../../theme/tokens";
+import SvgBackdrop from "./SvgBackdrop";
 
 /** Wider than any screen: one dashed vertical stroke draws every scanline. */
 const STROKE_WIDTH = 4000;
@@ -8,7 +8,7 @@ const STROKE_WIDTH = 4000;
 /** Faint scanlines for the CRT's chrome. Never place them over waterfall data. */
 export default function Scanlines() {
   return (
-    <Svg width="100%" height="100%" style={StyleSheet.absoluteFill} aria-hidden>
+    <SvgBackdrop>
       <Line
         y2="100%"
         stroke={COLORS.background}
@@ -16,6 +16,6 @@ export default function Scanlines() {
         strokeWidth={STROKE_WIDTH}
         strokeDasharray="1 2"
       />
-    </Svg>
+    </SvgBackdrop>
   );
 }

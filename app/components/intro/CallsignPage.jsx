@@ -1,5 +1,5 @@
 import { useMemo } from "react";
-import { StyleSheet } from "react-native";
+
 import { getResolutionPreset } from "../../dsp/presets";
 import { useComposedRaster } from "../../hooks/transmit/useComposedRaster";
 import { useCallsignField } from "../../hooks/useCallsignField";
@@ -8,11 +8,12 @@ import { MAX_CALLSIGN_LENGTH, normalizeCallsign } from "../../utils/callsign";
 import TextField from "../common/TextField";
 import PictureFrame from "../crt/PictureFrame";
 import RasterView from "../crt/RasterView";
+import styles from "./CallsignPage.styles";
 import IntroPage from "./IntroPage";
 
 const PREVIEW_FRAME = getResolutionPreset("DETAIL");
-/** Maps white onto the middle of the phosphor palette, which is the accent colour. */
-const ACCENT_WHITE_LEVEL = 2;
+/** Maps white onto the saturated part of the phosphor palette. */
+const ACCENT_WHITE_LEVEL = 1.35;
 
 export default function CallsignPage({ onFinish }) {
   const { fieldProps, submitCallsign } = useCallsignField("", onFinish);
@@ -34,7 +35,7 @@ export default function CallsignPage({ onFinish }) {
           raster={raster}
           palette="phosphor"
           whiteLevel={ACCENT_WHITE_LEVEL}
-          style={StyleSheet.absoluteFill}
+          style={styles.preview}
         />
       </PictureFrame>
     </IntroPage>

@@ -8,7 +8,12 @@ export default function MetricStrip({ metrics }) {
   return (
     <Card style={styles.strip}>
       {metrics.map(({ label, value, detail }) => (
-        <View key={label} accessible style={styles.metric}>
+        <View
+          key={label}
+          accessible
+          aria-label={[label, value, detail].filter(Boolean).join(", ")}
+          style={styles.metric}
+        >
           <AppText variant="label" tone="secondary">
             {label}
           </AppText>

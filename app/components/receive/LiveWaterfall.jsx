@@ -3,7 +3,7 @@ import { GestureDetector } from "react-native-gesture-handler";
 import { useSettings } from "../../context/AppSettingsProvider";
 import { useReception, useWaterfallView } from "../../context/ReceiveProvider";
 import { ROW_DURATION_S } from "../../dsp/receive/spectrumAnalyzer";
-import { useWaterfallLevels } from "../../hooks/receive/useWaterfallLevels";
+import { computeWaterfallLevels } from "../../hooks/receive/waterfallLevels";
 import { useDragGesture } from "../../hooks/useDragGesture";
 import AppPressable from "../common/AppPressable";
 import AppText from "../common/AppText";
@@ -14,9 +14,8 @@ import useStyles from "./LiveWaterfall.styles";
 /** With the trace, the only component that renders for each new row. */
 function WaterfallRows() {
   const palette = useSettings((settings) => settings.palette);
-  const raster = useWaterfallView((view) => view.raster);
-  const viewRowCount = useWaterfallView((view) => view.viewRowCount);
-  const levels = useWaterfallLevels();
+  const { raster, viewRowCount, autoLevels } = useWaterfallView();
+  const levels = useSettings((settings) => computeWaterfallLevels(autoLevels, settings));
   return (
     <RasterView
       label="Waterfall"

@@ -20,7 +20,7 @@ function WaterfallContent({ viewHeight }) {
       <EmptyState
         tone="warning"
         title="Microphone is off"
-        message="Glowfall hears your radio through it. The sound never leaves this phone."
+        message="Allow it so that Glowfall can hear your radio, then tap START."
       >
         <Button label="Open Settings" onPress={() => Linking.openSettings()} />
       </EmptyState>

@@ -2,10 +2,16 @@ import { createStore } from "zustand";
 import { runJob } from "../../dsp/jobs";
 import { analyzeCapture } from "../../dsp/receive/analyzeCapture";
 import { createRaster } from "../../image/waterfall/raster";
-import { createTaskQueue } from "../../storage/taskQueue";
+import { createTaskQueue } from "../../utils/taskQueue";
 
 /** Audio kept for correcting the preset. Older captures keep only their picture. */
 export const AUDIO_BUDGET_BYTES = 40 * 1024 * 1024;
+
+/** Equal keys give equal pictures. Once the inferred preset is complete, more audio adds nothing. */
+function getAnalysisKey(snapshot, resolution) {
+  const isFinal = resolution === snapshot.resolution && snapshot.state !== "receiving";
+  return isFinal ? resolution : `${resolution}/${snapshot.resolution}/${snapshot.state}`;
+}
 
 /**
  * The pictures captured since launch, newest first. None is ever replaced or dropped.
@@ -50,7 +56,7 @@ export function createCaptureList({ onCaptureEnded }) {
     if (!snapshot) return;
     const capture = findCapture(id);
     const resolution = capture?.correctedResolution ?? snapshot.resolution;
-    const analysisKey = [resolution, snapshot.resolution, snapshot.state === "receiving"].join();
+    const analysisKey = getAnalysisKey(snapshot, resolution);
     if (capture?.analysisKey !== analysisKey) {
       const { durationS, ...bitmap } = await runJob(analyzeCapture(snapshot, resolution));
       const picture = {
@@ -101,6 +107,13 @@ export function createCaptureList({ onCaptureEnded }) {
     },
     /** `orientation` holds isMirrored, isFlipped or both. */
     setOrientation: (id, orientation) => updateCapture(id, { ...orientation, isSaved: false }),
-    markSaved: (id) => updateCapture(id, { isSaved: true }),
+    /** Has no effect if the picture was redrawn or turned while it was being saved. */
+    markSaved(savedCapture) {
+      const capture = findCapture(savedCapture.id);
+      const isSaved = ["raster", "isMirrored", "isFlipped"].every(
+        (field) => capture[field] === savedCapture[field],
+      );
+      updateCapture(capture.id, { isSaved });
+    },
   };
 }

@@ -12,7 +12,7 @@ export function createReception({ audioIn, settingsState, txJobStore, log }) {
   const session = createRxSession({ audioIn, settingsState, txJobStore, waterfall, captureList });
 
   async function saveCapture(capture) {
-    if (await saver.saveCapture(capture)) captureList.markSaved(capture.id);
+    if (await saver.saveCapture(capture)) captureList.markSaved(capture);
   }
 
   async function onCaptureEnded(capture) {

@@ -49,7 +49,7 @@ export function createPlayback({ audioOut, audioCache, dispatch }) {
   return {
     playPicture,
     playLevelCheck,
-    stopPlayback: () => endPlayback(null),
+    endPlayback,
     getElapsedMs: () => activeSession?.player?.getElapsedMs() ?? 0,
   };
 }

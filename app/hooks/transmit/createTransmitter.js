@@ -15,7 +15,7 @@ const LONG_SEND_MS = 3 * 60 * 1000;
  * The effects around the TxJob reducer. Playback starts only in requestPlayback, or when the
  * encode that it queued for finishes. No React effect starts it, since effects can run again.
  */
-export function createTransmitter({ audioOut, audioCache, settingsState, typeface }) {
+export function createTransmitter({ audioOut, audioRoute, audioCache, settingsState, typeface }) {
   const { store, dispatch } = createReducerStore(reduceTxJob, INITIAL_TX_JOB);
   const playback = createPlayback({ audioOut, audioCache, dispatch });
   const getSignalSettings = () => selectSignalSettings(settingsState.getState());
@@ -36,7 +36,7 @@ export function createTransmitter({ audioOut, audioCache, settingsState, typefac
   });
 
   function handleInputChange() {
-    playback.stopPlayback();
+    playback.endPlayback(null);
     if (store.getState().source === null) return;
     dispatch({ type: "encodeScheduled" });
     scheduler.scheduleEncode();
@@ -57,7 +57,14 @@ export function createTransmitter({ audioOut, audioCache, settingsState, typefac
 
   function stopSending() {
     cancelRequest();
-    playback.stopPlayback();
+    playback.endPlayback(null);
+  }
+
+  /** AudioOut interrupts what it plays; this also covers what has not reached it yet. */
+  function interruptSending(cause) {
+    const playbackEnd = { reason: "interrupted", cause };
+    if (store.getState().sendQueued) dispatch({ type: "queueInterrupted", playbackEnd });
+    playback.endPlayback(playbackEnd);
   }
 
   function requestPlayback(kind, isDurationConfirmed = false) {
@@ -79,7 +86,7 @@ export function createTransmitter({ audioOut, audioCache, settingsState, typefac
     requestPlayback(confirmation.kind, confirmation.step === "duration");
   }
 
-  /** Subscribes to settings and app state. Returns the function that releases everything. */
+  /** Subscribes to settings, app state and route. Returns the function that releases everything. */
   function connectTransmitter() {
     const unsubscribeSettings = settingsState.subscribe((settings, previousSettings) => {
       if (!shallow(selectSignalSettings(settings), selectSignalSettings(previousSettings))) {
@@ -90,11 +97,13 @@ export function createTransmitter({ audioOut, audioCache, settingsState, typefac
       }
     });
     const appStateSubscription = AppState.addEventListener("change", (appState) => {
-      if (appState === "background") cancelRequest();
+      if (appState === "background") interruptSending("background");
     });
+    const unsubscribeRoute = audioRoute.subscribeToDeviceChanges(() => interruptSending("route"));
     return () => {
       unsubscribeSettings();
       appStateSubscription.remove();
+      unsubscribeRoute();
       stopSending();
       scheduler.cancelEncode();
     };

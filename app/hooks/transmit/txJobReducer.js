@@ -70,6 +70,8 @@ export function reduceTxJob(job, action) {
       return { ...job, confirmation: null, sendQueued: true, playbackEnd: null };
     case "requestCancelled":
       return { ...job, confirmation: null, sendQueued: false };
+    case "queueInterrupted":
+      return { ...job, sendQueued: false, playbackEnd: action.playbackEnd };
     case "playbackRequested":
       return {
         ...job,

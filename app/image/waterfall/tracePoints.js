@@ -1,8 +1,6 @@
 import { clamp } from "../../utils/clamp";
 
 const COLUMNS_PER_POINT = 4;
-/** Fraction of the height below blackLevel, and above whiteLevel. */
-const MARGIN = 0.15;
 
 /** Returns SVG points for the raster's top row. Each is the peak of its columns. */
 export function createTracePoints(raster, { width, height }, { blackLevel, whiteLevel }) {
@@ -15,7 +13,7 @@ export function createTracePoints(raster, { width, height }, { blackLevel, white
       peak = Math.max(peak, intensities[index * COLUMNS_PER_POINT + column]);
     }
     const level = (peak / 255 - blackLevel) / (whiteLevel - blackLevel);
-    const y = clamp((1 - MARGIN - level * (1 - 2 * MARGIN)) * height, 1, height - 1);
+    const y = clamp((1 - level) * height, 1, height - 1);
     points.push(`${Math.round((index * width) / (pointCount - 1))},${Math.round(y)}`);
   }
   return points.join(" ");
