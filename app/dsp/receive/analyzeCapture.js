@@ -4,9 +4,10 @@ import { scaleProgress } from "../jobs";
 import { getResolutionPreset } from "../presets";
 import { synthesizeSignal } from "./capture/bandRecording";
 import { computePictureDurationS } from "./capture/capture";
-import { convertPowersToIntensities } from "./capture/pictureContrast";
-import { measurePixelPowers } from "./capture/pictureSpectrogram";
+import { convertToIntensities } from "./capture/pictureContrast";
+import { measurePixelAmplitudes } from "./capture/pictureSpectrogram";
 import { findPictureStartS } from "./capture/pictureStart";
+import { reduceSpeckle } from "./capture/speckleFilter";
 
 /**
  * Job that draws a capture snapshot as the preset `resolution`, during or after its recording.
@@ -22,13 +23,17 @@ export function* analyzeCapture({ fMinHz, fMaxHz, readAudio }, resolution) {
   const { recording, toneHz, pictureStartS, endS } = readAudio();
 
   const signalJob = synthesizeSignal(recording, pictureStartS + presetDurationS + 2 * rowS);
-  const signal = yield* scaleProgress(signalJob, 0, 0.2);
+  const signal = yield* scaleProgress(signalJob, 0, 0.15);
   const startS = findPictureStartS(signal, toneHz, pictureStartS);
   const rowCount = clamp(Math.round((endS - startS) / rowS), 0, height);
+  if (rowCount === 0)
+    return { intensities: new Uint8Array(width * height), width, height, durationS: 0 };
+
   const startHz = fMinHz + toneHz - computeCenterHz(range);
   const grid = { startS, rowS, rowCount, startHz, columnHz: (fMaxHz - fMinHz) / width, width };
 
-  const powers = yield* scaleProgress(measurePixelPowers(signal, grid), 0.2, 0.9);
-  const intensities = yield* scaleProgress(convertPowersToIntensities(powers, preset), 0.9, 1);
+  const amplitudes = yield* scaleProgress(measurePixelAmplitudes(signal, grid), 0.15, 0.8);
+  const smoothed = yield* scaleProgress(reduceSpeckle(amplitudes, width), 0.8, 0.95);
+  const intensities = yield* scaleProgress(convertToIntensities(smoothed, preset), 0.95, 1);
   return { intensities, width, height, durationS: rowCount * rowS };
 }

@@ -14,10 +14,16 @@ const RELEASE_DB_PER_ROW = 0.25;
 const FLOOR_MARGIN_DB = 3;
 const CEILING_MARGIN_DB = 2;
 const MIN_SPAN_DB = 20;
-const MAX_SPAN_DB = 36;
+const MAX_SPAN_DB = 32;
 
-/** Sets the strongest peak and both of its slopes to the level at their foot. */
-function removeStrongestPeak(levelsDb) {
+const MAX_HEADER_OFFSET_COLUMNS = 6;
+const MIN_HEADER_PROMINENCE_DB = 15;
+
+/** An input delivers digital silence while it starts, which says nothing about its noise. */
+const STARTUP_ROW_COUNT = 12;
+
+/** The strongest peak, with the columns at the foot of its two slopes. */
+function findStrongestPeak(levelsDb) {
   let peak = 0;
   for (let column = 1; column < COLUMN_COUNT; column++) {
     if (levelsDb[column] > levelsDb[peak]) peak = column;
@@ -26,7 +32,7 @@ function removeStrongestPeak(levelsDb) {
   while (left > 0 && levelsDb[left - 1] <= levelsDb[left]) left--;
   let right = peak;
   while (right < COLUMN_COUNT - 1 && levelsDb[right + 1] <= levelsDb[right]) right++;
-  levelsDb.fill(Math.min(levelsDb[left], levelsDb[right]), left, right + 1);
+  return { peakDb: levelsDb[peak], left, right };
 }
 
 /**
@@ -37,22 +43,30 @@ export function createAutoContrast() {
   const trackNoiseFloor = createNoiseFloorTracker();
   const noiseLevelsDb = new Float32Array(HISTORY_ROW_COUNT);
   const signalLevelsDb = new Float32Array(HISTORY_ROW_COUNT);
-  const recentPeaksDb = new Array(SIGNAL_ROW_COUNT).fill(MIN_LEVEL_DB);
+  const recentTopsDb = new Array(SIGNAL_ROW_COUNT).fill(MIN_LEVEL_DB);
   const sortedLevelsDb = new Float32Array(COLUMN_COUNT);
   let totalRowCount = 0;
-  let noiseDb = Infinity;
+  let firstNoiseRow = 0;
+  let noiseDb = MIN_LEVEL_DB;
   let signalDb = MIN_LEVEL_DB;
 
   function pushRow(levelsDb) {
+    const { peakDb, left, right } = findStrongestPeak(levelsDb);
+    // Without its strongest peak, a row shows neither a header tone nor a carrier.
     sortedLevelsDb.set(levelsDb);
-    // Digital silence, as from a microphone that is starting, says nothing about the noise.
-    const isSilent = levelsDb.every((levelDb) => levelDb <= MIN_LEVEL_DB);
-    removeStrongestPeak(sortedLevelsDb);
-    sortedLevelsDb.sort();
-    if (!isSilent) noiseDb = trackNoiseFloor(sortedLevelsDb);
+    sortedLevelsDb.fill(Math.min(levelsDb[left], levelsDb[right]), left, right + 1).sort();
+    const topDb = getQuantile(sortedLevelsDb, SIGNAL_QUANTILE);
 
-    recentPeaksDb[totalRowCount % SIGNAL_ROW_COUNT] = getQuantile(sortedLevelsDb, SIGNAL_QUANTILE);
-    const errorDb = Math.min(...recentPeaksDb) - signalDb;
+    const hasHeaderTone =
+      Math.max(left - COLUMN_COUNT / 2, COLUMN_COUNT / 2 - right) <= MAX_HEADER_OFFSET_COLUMNS &&
+      peakDb - topDb >= MIN_HEADER_PROMINENCE_DB;
+    const isStarting = peakDb <= MIN_LEVEL_DB && totalRowCount < STARTUP_ROW_COUNT;
+    // The two rows after the silence still overlap it.
+    if (isStarting) firstNoiseRow = totalRowCount + 3;
+    if (totalRowCount >= firstNoiseRow) noiseDb = trackNoiseFloor(sortedLevelsDb, hasHeaderTone);
+
+    recentTopsDb[totalRowCount % SIGNAL_ROW_COUNT] = topDb;
+    const errorDb = Math.min(...recentTopsDb) - signalDb;
     signalDb += Math.max(ATTACK_WEIGHT * errorDb, -RELEASE_DB_PER_ROW);
 
     noiseLevelsDb[totalRowCount % HISTORY_ROW_COUNT] = noiseDb;
@@ -62,15 +76,13 @@ export function createAutoContrast() {
 
   function getLevels(view) {
     const { startRow, endRow } = findStoredRows(totalRowCount, view);
-    let lowestDb = Infinity;
+    if (endRow <= Math.max(startRow, firstNoiseRow)) return DEFAULT_LEVELS;
     let highestDb = MIN_LEVEL_DB;
     for (let row = startRow; row < endRow; row++) {
-      const index = row % HISTORY_ROW_COUNT;
-      if (noiseLevelsDb[index] < lowestDb) lowestDb = noiseLevelsDb[index];
-      if (signalLevelsDb[index] > highestDb) highestDb = signalLevelsDb[index];
+      const levelDb = signalLevelsDb[row % HISTORY_ROW_COUNT];
+      if (levelDb > highestDb) highestDb = levelDb;
     }
-    if (lowestDb === Infinity) return DEFAULT_LEVELS;
-    const noiseTopDb = lowestDb + FLOOR_MARGIN_DB;
+    const noiseTopDb = noiseLevelsDb[(endRow - 1) % HISTORY_ROW_COUNT] + FLOOR_MARGIN_DB;
     const ceilingDb = Math.max(highestDb + CEILING_MARGIN_DB, noiseTopDb + MIN_SPAN_DB);
     return { floorDb: Math.max(noiseTopDb, ceilingDb - MAX_SPAN_DB), ceilingDb };
   }

@@ -1,57 +1,76 @@
 import { computeQuantile, getQuantile } from "../statistics";
+import { createToneTable, LEVEL_COUNT } from "./toneCurve";
 
-const MAX_INTENSITY = 255;
+// Black and white are quantiles within each column, then across the columns.
+const BLACK_PIXEL_QUANTILE = 0.02;
+const BLACK_COLUMN_QUANTILE = 0.12;
+const WHITE_PIXEL_QUANTILE = 0.98;
+const WHITE_COLUMN_QUANTILE = 0.93;
 
-/** Amplitude is mapped to brightness on a logarithmic curve of this span that reaches black at 0. */
-const CURVE_SPAN_DB = 26;
-const CURVE_GAIN = 10 ** (CURVE_SPAN_DB / 20) - 1;
+/** A stroke too thin for WHITE_PIXEL_QUANTILE sets white at this fraction of its amplitude. */
+const MIN_WHITE_FRACTION = 0.5;
 
-/** Share of pixels, and then of columns, that may lie beyond black or white. */
-const CLIPPED_FRACTION = 0.05;
+/** Without this limit, the speckle of an evenly bright picture would be stretched to black. */
+const MAX_BLACK_FRACTION = 0.35;
 
-function sortColumn(powers, width, column) {
-  const values = new Float32Array(powers.length / width);
-  for (let row = 0; row < values.length; row++) values[row] = powers[row * width + column];
+function sortColumn(amplitudes, width, column) {
+  const values = new Float32Array(amplitudes.length / width);
+  for (let row = 0; row < values.length; row++) values[row] = amplitudes[row * width + column];
   return values.sort();
 }
 
-/** Levels are taken per column first, so that a carrier or the VOX hold tone does not set white. */
-function* measureLevels(powers, width) {
-  const lowPowers = new Float64Array(width);
-  const highPowers = new Float64Array(width);
+/** A carrier or the VOX hold tone fills too few columns to set white. */
+function* measureBlackAndWhite(amplitudes, width) {
+  const columnLows = new Float64Array(width);
+  const columnHighs = new Float64Array(width);
   for (let column = 0; column < width; column++) {
     yield (0.5 * column) / width;
-    const sortedPowers = sortColumn(powers, width, column);
-    lowPowers[column] = getQuantile(sortedPowers, CLIPPED_FRACTION);
-    highPowers[column] = getQuantile(sortedPowers, 1 - CLIPPED_FRACTION);
+    const sortedAmplitudes = sortColumn(amplitudes, width, column);
+    columnLows[column] = getQuantile(sortedAmplitudes, BLACK_PIXEL_QUANTILE);
+    columnHighs[column] = Math.max(
+      getQuantile(sortedAmplitudes, WHITE_PIXEL_QUANTILE),
+      MIN_WHITE_FRACTION * getQuantile(sortedAmplitudes, 1),
+    );
   }
-  return {
-    blackPower: computeQuantile(lowPowers, CLIPPED_FRACTION),
-    whitePower: computeQuantile(highPowers, 1 - CLIPPED_FRACTION),
-  };
+  const white = computeQuantile(columnHighs, WHITE_COLUMN_QUANTILE);
+  const black = computeQuantile(columnLows, BLACK_COLUMN_QUANTILE);
+  return { black: Math.min(black, MAX_BLACK_FRACTION * white), white };
 }
 
-function convertRow(rowPowers, { blackPower, whitePower }, rowIntensities) {
-  const { log, sqrt } = Math;
-  const gain = CURVE_GAIN / sqrt(whitePower);
-  const black = log(1 + gain * sqrt(blackPower));
-  const scale = MAX_INTENSITY / (log(1 + CURVE_GAIN) - black);
-  for (let column = 0, end = rowPowers.length; column < end; column++) {
-    rowIntensities[column] = scale * (log(1 + gain * sqrt(rowPowers[column])) - black);
+function quantizeRow(rowAmplitudes, { black, white }, rowLevels, histogram) {
+  const { max, min } = Math;
+  const scale = white > black ? LEVEL_COUNT / (white - black) : 0;
+  for (let column = 0, end = rowLevels.length; column < end; column++) {
+    rowLevels[column] = max(0, min(LEVEL_COUNT - 1, scale * (rowAmplitudes[column] - black)));
+    histogram[rowLevels[column]]++;
+  }
+}
+
+function applyToneTable(rowLevels, toneTable, rowIntensities) {
+  for (let column = 0, end = rowLevels.length; column < end; column++) {
+    rowIntensities[column] = toneTable[rowLevels[column]];
   }
 }
 
 /**
- * Job that converts pixel powers, bottom row first, to the 8-bit intensities of an upright picture.
- * Rows that `powers` lacks are black.
+ * Job that converts pixel amplitudes, bottom row first, to the 8-bit intensities of an upright
+ * picture. Rows that `amplitudes` lacks are black.
  */
-export function* convertPowersToIntensities(powers, { width, height }) {
-  const levels = yield* measureLevels(powers, width);
-  const intensities = new Uint8ClampedArray(width * height);
+export function* convertToIntensities(amplitudes, { width, height }) {
+  const rowCount = amplitudes.length / width;
   const getRow = (values, row) => values.subarray(row * width, (row + 1) * width);
-  for (let row = 0; row < powers.length / width; row++) {
-    yield 0.5 + (0.5 * row) / height;
-    convertRow(getRow(powers, row), levels, getRow(intensities, height - 1 - row));
+  const limits = yield* measureBlackAndWhite(amplitudes, width);
+  const levels = new Uint16Array(amplitudes.length);
+  const histogram = new Uint32Array(LEVEL_COUNT);
+  for (let row = 0; row < rowCount; row++) {
+    yield 0.5 + (0.3 * row) / rowCount;
+    quantizeRow(getRow(amplitudes, row), limits, getRow(levels, row), histogram);
   }
-  return new Uint8Array(intensities.buffer);
+  const toneTable = createToneTable(histogram);
+  const intensities = new Uint8Array(width * height);
+  for (let row = 0; row < rowCount; row++) {
+    yield 0.8 + (0.2 * row) / rowCount;
+    applyToneTable(getRow(levels, row), toneTable, getRow(intensities, height - 1 - row));
+  }
+  return intensities;
 }

@@ -1,8 +1,23 @@
 import FFT from "fft.js";
+import { clamp } from "../../../utils/clamp";
 
-const WINDOW_ROW_COUNT = 2;
-const MAX_WINDOW_S = 0.11;
+const MAX_WINDOW_ROW_COUNT = 3.8;
+const MAX_WINDOW_S = 0.27;
 const FRAMES_PER_WINDOW = 4;
+
+/** Least ratio of FFT size to window length, so that bins can be interpolated linearly. */
+const MIN_PADDING_RATIO = 1.5;
+
+/** Frames stay this part of a window inside the picture, or its first and last rows are dim. */
+const EDGE_MARGIN_FRACTION = 0.25;
+
+/**
+ * Short rows need a window of a few rows. Long rows need one near the 171 ms that Enhance shapes
+ * its signal for, unless that is too short to resolve the columns. This blends the two limits.
+ */
+function chooseWindowS(rowS) {
+  return 1 / (1 / (MAX_WINDOW_ROW_COUNT * rowS) + 1 / Math.max(MAX_WINDOW_S, rowS / 2));
+}
 
 function createHannWindow(length) {
   const window = new Float64Array(length);
@@ -23,53 +38,59 @@ function applyWindow(samples, offset, window, frame) {
   }
 }
 
-function addBinPowers(spectrum, binPowers) {
-  for (let bin = 0, end = binPowers.length; bin < end; bin++) {
+function addMagnitudes(spectrum, magnitudes) {
+  const { sqrt } = Math;
+  for (let bin = 0, end = magnitudes.length; bin < end; bin++) {
     const real = spectrum[2 * bin];
     const imaginary = spectrum[2 * bin + 1];
-    binPowers[bin] += real * real + imaginary * imaginary;
+    magnitudes[bin] += sqrt(real * real + imaginary * imaginary);
   }
 }
 
-/** Interpolates binPowers, which is periodic, at the centre of each column. */
-function sampleColumns(binPowers, startBin, binsPerColumn, rowPowers) {
-  const binCount = binPowers.length;
-  for (let column = 0, end = rowPowers.length; column < end; column++) {
-    const position = binCount + startBin + (column + 0.5) * binsPerColumn;
-    const bin = Math.floor(position);
-    const power = binPowers[bin % binCount];
-    rowPowers[column] = power + (binPowers[(bin + 1) % binCount] - power) * (position - bin);
+/** Interpolates `magnitudes`, which is periodic, at two points in each column. */
+function sampleColumns(magnitudes, startBin, binsPerColumn, rowAmplitudes) {
+  const binCount = magnitudes.length;
+  for (let point = 0, end = 2 * rowAmplitudes.length; point < end; point++) {
+    const position = binCount + startBin + ((point + 0.5) * binsPerColumn) / 2;
+    const bin = position | 0;
+    const magnitude = magnitudes[bin % binCount];
+    const slope = magnitudes[(bin + 1) % binCount] - magnitude;
+    rowAmplitudes[point >> 1] += magnitude + slope * (position - bin);
   }
 }
 
 /**
- * Job that measures the power of `signal` (see synthesizeSignal) in each pixel of a grid of
+ * Job that measures the relative amplitude of `signal` (see synthesizeSignal) in each pixel of a grid of
  * rowCount rows of rowS from startS, and `width` columns of columnHz from startHz.
  * Returns a Float32Array, earliest row first.
  */
-export function* measurePixelPowers({ samples, sampleRateHz }, grid) {
+export function* measurePixelAmplitudes({ samples, sampleRateHz }, grid) {
   const { startS, rowS, rowCount, startHz, columnHz, width } = grid;
-  const windowS = Math.min(WINDOW_ROW_COUNT * rowS, Math.max(MAX_WINDOW_S, rowS));
+  const windowS = chooseWindowS(rowS);
   const window = createHannWindow(Math.round(windowS * sampleRateHz));
   const framesPerRow = Math.ceil((FRAMES_PER_WINDOW * rowS) / windowS);
-  const fft = new FFT(2 ** Math.ceil(Math.log2(window.length)));
+  const fft = new FFT(2 ** Math.ceil(Math.log2(MIN_PADDING_RATIO * window.length)));
   const binsPerHz = fft.size / sampleRateHz;
   const frame = new Float64Array(2 * fft.size);
   const spectrum = new Float64Array(2 * fft.size);
-  const binPowers = new Float64Array(fft.size);
-  const powers = new Float32Array(rowCount * width);
+  const magnitudes = new Float64Array(fft.size);
+  const pictureSamples = samples.subarray(2 * Math.round(startS * sampleRateHz));
+  const marginS = EDGE_MARGIN_FRACTION * windowS;
+  const amplitudes = new Float32Array(rowCount * width);
 
   for (let row = 0; row < rowCount; row++) {
-    binPowers.fill(0);
+    magnitudes.fill(0);
     for (let frameIndex = 0; frameIndex < framesPerRow; frameIndex++) {
       yield row / rowCount;
-      const centerS = startS + (row + (frameIndex + 0.5) / framesPerRow) * rowS;
-      applyWindow(samples, Math.round(centerS * sampleRateHz - window.length / 2), window, frame);
+      const timeS = (row + (frameIndex + 0.5) / framesPerRow) * rowS;
+      const centerS = clamp(timeS, marginS, rowCount * rowS - marginS);
+      const offset = Math.round(centerS * sampleRateHz - window.length / 2);
+      applyWindow(pictureSamples, offset, window, frame);
       fft.transform(spectrum, frame);
-      addBinPowers(spectrum, binPowers);
+      addMagnitudes(spectrum, magnitudes);
     }
-    const rowPowers = powers.subarray(row * width, (row + 1) * width);
-    sampleColumns(binPowers, startHz * binsPerHz, columnHz * binsPerHz, rowPowers);
+    const rowAmplitudes = amplitudes.subarray(row * width, (row + 1) * width);
+    sampleColumns(magnitudes, startHz * binsPerHz, columnHz * binsPerHz, rowAmplitudes);
   }
-  return powers;
+  return amplitudes;
 }
