@@ -21,11 +21,11 @@ export default function Dialog({ icon, tone, title, message, onCancel, children 
             {title}
           </AppText>
           <AppText tone="secondary">{message}</AppText>
-          <View style={styles.actions}>
-            {children}
-            <Button variant="outlined" label="Cancel" onPress={onCancel} />
-          </View>
         </ScrollView>
+        <View style={styles.actions}>
+          {children}
+          <Button variant="outlined" label="Cancel" onPress={onCancel} />
+        </View>
       </View>
     </Overlay>
   );

@@ -12,6 +12,6 @@ export default createThemedStyles((theme) => ({
     backgroundColor: theme.card,
   },
   scrollView: { flexGrow: 0 },
-  content: { gap: 10, padding: 20 },
-  actions: { gap: 8, marginTop: 6 },
+  content: { gap: 10, padding: 20, paddingBottom: 0 },
+  actions: { gap: 8, padding: 20, paddingTop: 14 },
 }));

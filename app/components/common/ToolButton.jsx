@@ -24,13 +24,19 @@ export function ToolRow({ children }) {
   );
 }
 
-export function ToolButton({ icon, label, isActive = false, ...pressableProps }) {
+export function ToolButton({
+  icon,
+  label,
+  isActive = false,
+  isStacked = false,
+  ...pressableProps
+}) {
   const styles = useStyles();
   const tone = isActive ? "accent" : "primary";
   return (
     <AppPressable
       aria-label={label}
-      style={[styles.button, isActive && styles.active]}
+      style={[styles.button, isStacked && styles.stacked, isActive && styles.active]}
       {...pressableProps}
     >
       <Icon name={icon} size={16} tone={tone} />

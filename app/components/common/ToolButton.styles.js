@@ -15,5 +15,6 @@ export default createThemedStyles((theme) => ({
     borderColor: theme.border,
     backgroundColor: theme.card,
   },
+  stacked: { flexDirection: "column", gap: 2, paddingVertical: 7 },
   active: { borderColor: theme.accentBorder, backgroundColor: theme.accentTint },
 }));

@@ -21,13 +21,7 @@ export default function FrequencyAxis({ range, isReversed = false }) {
     <View accessible aria-label={`Frequency axis, ${formatRange(range)} Hz`} style={styles.axis}>
       <Scanlines />
       {TICKS.map(({ position, style, formatLabel }) => (
-        <AppText
-          key={position}
-          variant="tick"
-          tone="accent"
-          isFixedLayout
-          style={[styles.label, style]}
-        >
+        <AppText key={position} variant="tick" tone="accent" style={[styles.label, style]}>
           {formatLabel(leftHz + position * (rightHz - leftHz))}
         </AppText>
       ))}

@@ -4,8 +4,8 @@ import AppText from "../common/AppText";
 import Scanlines from "./Scanlines";
 import useStyles from "./StatusLine.styles";
 
-/** `status` comes from createStatus. `detail` and `children` sit on the right. */
-export default function StatusLine({ status, detail, detailTone = "secondary", children }) {
+/** `status` comes from createStatus. `details`, as many as fit, and `children` sit on the right. */
+export default function StatusLine({ status, details, detailTone = "secondary", children }) {
   const styles = useStyles();
   useAnnouncement(status.announcement);
   return (
@@ -20,19 +20,24 @@ export default function StatusLine({ status, detail, detailTone = "secondary", c
         >
           {status.text}
         </AppText>
-        <AppText
-          variant="tick"
-          tone={detailTone}
-          numberOfLines={1}
-          isFixedLayout
-          style={styles.detail}
-        >
-          {detail}
-        </AppText>
+        <View style={styles.details}>
+          <View style={styles.lineStart} />
+          {details.filter(Boolean).map((detail) => (
+            <AppText
+              key={detail}
+              variant="tick"
+              tone={detailTone}
+              numberOfLines={1}
+              style={styles.detail}
+            >
+              {detail}
+            </AppText>
+          ))}
+        </View>
         {children}
       </View>
       {status.hint && (
-        <AppText variant="caption" tone="secondary" isFixedLayout style={styles.hint}>
+        <AppText variant="caption" tone="secondary" style={styles.hint}>
           {status.hint}
         </AppText>
       )}

@@ -1,5 +1,7 @@
 import { createThemedStyles } from "../../theme/themes";
 
+const LINE_HEIGHT = 18;
+
 function createLampStyle(color) {
   return { backgroundColor: color, boxShadow: `0 0 6px ${color}` };
 }
@@ -18,6 +20,17 @@ export default createThemedStyles((theme) => ({
   onAir: createLampStyle(theme.danger),
   warning: createLampStyle(theme.warning),
   text: { flexShrink: 1 },
-  detail: { flex: 1, textAlign: "right" },
+  // A detail that does not fit wraps onto a second line, which is hidden.
+  details: {
+    flex: 1,
+    height: LINE_HEIGHT,
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    justifyContent: "flex-end",
+    overflow: "hidden",
+  },
+  lineStart: { width: 1, height: LINE_HEIGHT },
+  detail: { maxWidth: 110, marginLeft: 8 },
   hint: { marginTop: -6, paddingLeft: 28, paddingRight: 14, paddingBottom: 9 },
 }));

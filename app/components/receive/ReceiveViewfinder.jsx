@@ -19,7 +19,7 @@ function ReceiveStatus({ nextRange }) {
   return (
     <StatusLine
       status={{ ...status, hint: status.hint ?? rangeHint }}
-      detail={input.text}
+      details={[input.text]}
       detailTone={input.tone}
     >
       <InputLevelMeter />
@@ -29,10 +29,11 @@ function ReceiveStatus({ nextRange }) {
 
 export default function ReceiveViewfinder() {
   const selectedRange = useSettings(selectRange);
-  const rowRange = useWaterfallView((view) => (view.rowCount > 0 ? view.range : selectedRange));
+  const hasRows = useWaterfallView((view) => view.rowCount > 0);
+  const rowRange = useWaterfallView((view) => (hasRows ? view.range : selectedRange));
   return (
     <Crt>
-      <SpectrumTrace />
+      {hasRows && <SpectrumTrace />}
       <FrequencyAxis range={rowRange} />
       <WaterfallArea />
       <ReceiveStatus nextRange={shallow(rowRange, selectedRange) ? null : selectedRange} />

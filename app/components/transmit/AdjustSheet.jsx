@@ -69,23 +69,27 @@ export default function AdjustSheet({ onClose }) {
         <ToolButton
           icon="refresh-outline"
           label="Rotate"
+          isStacked
           onPress={() => updateAdjustments({ quarterTurns: (adjustments.quarterTurns + 1) % 4 })}
         />
         <ToolToggle
           icon="invert-mode-outline"
           label="Invert"
+          isStacked
           value={adjustments.invert}
           onChange={(invert) => updateAdjustments({ invert })}
         />
         <ToolToggle
           icon="contrast-outline"
           label="Contrast"
+          isStacked
           value={adjustments.autoContrast}
           onChange={(autoContrast) => updateAdjustments({ autoContrast })}
         />
         <ToolToggle
           icon="id-card-outline"
           label="Callsign"
+          isStacked
           value={adjustments.caption && hasCallsign}
           disabled={!hasCallsign}
           onChange={(caption) => updateAdjustments({ caption })}

@@ -12,8 +12,6 @@ import StatusLine from "../crt/StatusLine";
 import TransmitPreview from "./TransmitPreview";
 import useStyles from "./TransmitViewfinder.styles";
 
-const SHORT_STATUS_LENGTH = 16;
-
 function SignalBadges({ signalSettings }) {
   const styles = useStyles();
   const labels = [
@@ -26,7 +24,7 @@ function SignalBadges({ signalSettings }) {
   return (
     <View style={styles.badges}>
       {labels.map((label) => (
-        <AppText key={label} variant="label" tone="accent" isFixedLayout style={styles.badge}>
+        <AppText key={label} variant="label" tone="accent" style={styles.badge}>
           {label}
         </AppText>
       ))}
@@ -38,12 +36,7 @@ function TransmitStatus({ resolution }) {
   const status = useTxStatus();
   const { outputName } = useAudioRoute();
   const { width, height } = getResolutionPreset(resolution);
-  // The size gives way to a long status, so that the route stays readable.
-  const details = [
-    outputName,
-    status.text.length <= SHORT_STATUS_LENGTH && formatSize(width, height),
-  ];
-  return <StatusLine status={status} detail={details.filter(Boolean).join(" · ")} />;
+  return <StatusLine status={status} details={[outputName, formatSize(width, height)]} />;
 }
 
 export default function TransmitViewfinder() {

@@ -17,7 +17,7 @@ function getAnalysisKey(snapshot, resolution) {
  * The pictures captured since launch, newest first. None is ever replaced or dropped.
  * onCaptureEnded(capture) is called once the recording of a picture is over and analysed.
  */
-export function createCaptureList({ onCaptureEnded }) {
+export function createCaptureList({ onCaptureEnded, onAnalysisError }) {
   const store = createStore(() => ({ captures: [] }));
   const enqueueTask = createTaskQueue();
   /** The receiver's newest snapshot, which holds the audio, by capture id in order of arrival. */
@@ -91,7 +91,7 @@ export function createCaptureList({ onCaptureEnded }) {
       if (snapshot.state !== "ended" || !findCapture(id)) return;
       releaseOldAudio();
       onCaptureEnded(findCapture(id));
-    });
+    }).catch(onAnalysisError);
   }
 
   return {
@@ -103,7 +103,7 @@ export function createCaptureList({ onCaptureEnded }) {
     },
     correctResolution(id, correctedResolution) {
       updateCapture(id, { correctedResolution });
-      enqueueTask(() => refreshCapture(id));
+      enqueueTask(() => refreshCapture(id)).catch(onAnalysisError);
     },
     /** `orientation` holds isMirrored, isFlipped or both. */
     setOrientation: (id, orientation) => updateCapture(id, { ...orientation, isSaved: false }),

@@ -8,7 +8,11 @@ import { createWaterfall } from "./createWaterfall";
 export function createReception({ audioIn, settingsState, txJobStore, log }) {
   const saver = createPictureSaver({ log, settingsState });
   const waterfall = createWaterfall();
-  const captureList = createCaptureList({ onCaptureEnded });
+  const captureList = createCaptureList({
+    onCaptureEnded,
+    onAnalysisError: () =>
+      showErrorToast("Couldn't draw the picture", "You can still save the waterfall."),
+  });
   const session = createRxSession({ audioIn, settingsState, txJobStore, waterfall, captureList });
 
   async function saveCapture(capture) {
