@@ -59,8 +59,12 @@ export function createHeaderDetector(range, { onToneHeld, onToneEnd }) {
   // it, so a carrier is not reported again each time a stronger signal uncovers it.
   let troughPower = 0;
 
-  function trackActiveTone({ power, isTone }, timeS) {
-    if (power >= activeTone.power * (isTone ? OFF_RATIO : ON_RATIO)) {
+  function trackActiveTone(peak, timeS) {
+    // Under interference the tone is no longer the only peak, but it keeps its level and frequency.
+    const isOn = peak.isTone
+      ? peak.power >= OFF_RATIO * activeTone.power
+      : arePeaksSteady([activeTone, peak]);
+    if (isOn) {
       lastOnS = timeS;
     } else if (timeS - lastOnS > 1.5 * ROW_DURATION_S) {
       activeTone = null;
