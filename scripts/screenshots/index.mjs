@@ -11,6 +11,7 @@ import { TRANSMIT_SCENES } from "./transmitScenes.mjs";
 
 const SCENES = [...TRANSMIT_SCENES, ...RECEIVE_SCENES, ...LOG_SCENES, ...SETTINGS_SCENES];
 const ANIMATION_MS = 400;
+const LAYOUT_MS = 100;
 
 function listVariants() {
   const variants = PHONES.flatMap((phone) =>
@@ -35,8 +36,11 @@ async function captureScene(browser, url, variant, scene) {
   });
 
   async function takeScreenshot(name) {
-    if (variant.fontScale) await page.evaluate(scaleText, variant.fontScale);
     await page.waitForTimeout(ANIMATION_MS);
+    if (variant.fontScale) {
+      await page.evaluate(scaleText, variant.fontScale);
+      await page.waitForTimeout(LAYOUT_MS);
+    }
     await page.screenshot({ path: `screenshots/${variant.name}/${name}.png` });
   }
 

@@ -2,6 +2,7 @@ import {
   dragMouse,
   interruptAudio,
   openTab,
+  repeatRecording,
   selectChip,
   setFault,
   tapButton,
@@ -38,25 +39,9 @@ async function showReception(page, takeScreenshot) {
   await takeScreenshot("receive-full-disk-toast");
 }
 
-/** Runs in the page. Makes the picked recording repeat the sample transmission for half an hour. */
-async function lengthenRecording() {
-  const { recordingSource } = globalThis.fakeDevice.services;
-  const { file } = await recordingSource.pickRecording();
-  const wavBytes = file.readBytes(0, file.sizeBytes);
-  const bytes = new Uint8Array(await new Blob(Array(150).fill(wavBytes)).arrayBuffer());
-  const header = new DataView(bytes.buffer);
-  header.setUint32(4, bytes.length - 8, true);
-  header.setUint32(40, bytes.length - 44, true);
-  const readBytes = (offset, length) => bytes.slice(offset, offset + length);
-  recordingSource.pickRecording = async () => ({
-    status: "picked",
-    file: { ...file, sizeBytes: bytes.length, readBytes },
-  });
-}
-
 async function showRecording(page, takeScreenshot) {
   await openTab(page, "Receive");
-  await page.evaluate(lengthenRecording);
+  await repeatRecording(page, 150);
   await tapButton(page, "Open a recording");
   await waitForText(page, /Reading ([2-9]|\d\d)%/);
   await takeScreenshot("receive-reading-recording");

@@ -39,3 +39,21 @@ export async function dragMouse(page, locator, deltaX, deltaY) {
   await page.mouse.move(x + width / 2 + deltaX, y + height / 2 + deltaY, { steps: 12 });
   await page.mouse.up();
 }
+
+/** Makes the picked recording hold the sample transmission (11.7 s) repeatCount times. */
+export function repeatRecording(page, repeatCount) {
+  return page.evaluate(async (count) => {
+    const { recordingSource } = globalThis.fakeDevice.services;
+    const { file } = await recordingSource.pickRecording();
+    const wavBytes = file.readBytes(0, file.sizeBytes);
+    const bytes = new Uint8Array(await new Blob(Array(count).fill(wavBytes)).arrayBuffer());
+    const header = new DataView(bytes.buffer);
+    header.setUint32(4, bytes.length - 8, true);
+    header.setUint32(40, bytes.length - 44, true);
+    const readBytes = (offset, length) => bytes.slice(offset, offset + length);
+    recordingSource.pickRecording = async () => ({
+      status: "picked",
+      file: { ...file, sizeBytes: bytes.length, readBytes },
+    });
+  }, repeatCount);
+}

@@ -32,15 +32,19 @@ async function waitForServer(url) {
 }
 
 /** Returns PREVIEW_URL if set, or else the URL of an `npm run dev` that ends with this process. */
-export async function startPreviewServer() {
+export async function startPreviewServer(expoArguments = []) {
   if (process.env.PREVIEW_URL) return process.env.PREVIEW_URL;
 
   const port = await findFreePort();
-  const child = spawn("npm", ["run", "dev", "--", "--localhost", "--port", String(port)], {
-    detached: true,
-    stdio: ["ignore", "ignore", "inherit"],
-    env: { ...process.env, ...EXPO_ENVIRONMENT },
-  });
+  const child = spawn(
+    "npm",
+    ["run", "dev", "--", "--localhost", "--port", String(port), ...expoArguments],
+    {
+      detached: true,
+      stdio: ["ignore", "ignore", "inherit"],
+      env: { ...process.env, ...EXPO_ENVIRONMENT },
+    },
+  );
   child.unref();
   // The negative pid ends the whole process group: npm, Expo and Metro's workers.
   process.once("exit", () => process.kill(-child.pid));

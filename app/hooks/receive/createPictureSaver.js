@@ -1,4 +1,5 @@
 import * as Haptics from "expo-haptics";
+import { runJob } from "../../dsp/jobs";
 import { COLUMN_COUNT, ROW_DURATION_S } from "../../dsp/receive/spectrumAnalyzer";
 import { encodeRasterPng } from "../../image/waterfall/drawRaster";
 import { getColorTable } from "../../theme/palettes";
@@ -11,9 +12,10 @@ export function createPictureSaver({ log, settingsState }) {
     const width = Math.max(COLUMN_COUNT, raster.width);
     const height = Math.max(1, Math.round(width / aspectRatio));
     const colorTable = getColorTable(settingsState.getState());
+    const pngJob = encodeRasterPng(raster, { width, height }, { ...appearance, colorTable });
     try {
       await log.saveEntry({
-        pngBytes: encodeRasterPng(raster, { width, height }, { ...appearance, colorTable }),
+        pngBytes: await runJob(pngJob),
         widthPx: width,
         heightPx: height,
         durationS: Math.round(durationS * 10) / 10,

@@ -1,5 +1,6 @@
 import {
   AlphaType,
+  ClipOp,
   ColorType,
   FilterMode,
   MipmapMode,
@@ -7,6 +8,8 @@ import {
   TileMode,
 } from "@shopify/react-native-skia";
 import { COLOR_COUNT } from "../colorMaps";
+
+const STRIP_HEIGHT = 24;
 
 const COLOR_MAP_EFFECT = Skia.RuntimeEffect.Make(`
   uniform shader intensities;
@@ -62,10 +65,17 @@ export function drawRaster(canvas, raster, { width, height }, appearance) {
   for (const skiaObject of [paint, shader, ...childShaders]) skiaObject.dispose();
 }
 
-/** Returns the PNG bytes of drawRaster's output. */
-export function encodeRasterPng(raster, size, appearance) {
+/** Job that returns the PNG bytes of drawRaster's output. It draws on the CPU, a strip per step. */
+export function* encodeRasterPng(raster, size, appearance) {
   const surface = Skia.Surface.Make(size.width, size.height);
-  drawRaster(surface.getCanvas(), raster, size, appearance);
+  const canvas = surface.getCanvas();
+  for (let top = 0; top < size.height; top += STRIP_HEIGHT) {
+    canvas.save();
+    canvas.clipRect(Skia.XYWHRect(0, top, size.width, STRIP_HEIGHT), ClipOp.Intersect, false);
+    drawRaster(canvas, raster, size, appearance);
+    canvas.restore();
+    yield top / size.height;
+  }
   const snapshot = surface.makeImageSnapshot();
   const pngBytes = snapshot.encodeToBytes();
   snapshot.dispose();

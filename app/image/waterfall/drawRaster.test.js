@@ -1,5 +1,6 @@
 import { Buffer } from "node:buffer";
 import { PNG } from "pngjs";
+import { runJobSync } from "../../dsp/jobs";
 import { createColorTable } from "../colorMaps";
 import { encodeRasterPng } from "./drawRaster";
 import { createRaster } from "./raster";
@@ -8,11 +9,13 @@ const SIZE = { width: 2, height: 2 };
 const RASTER = createRaster({ ...SIZE, intensities: Uint8Array.of(0, 51, 102, 255) });
 
 function renderRedChannel(appearance) {
-  const pngBytes = encodeRasterPng(RASTER, SIZE, {
+  const job = encodeRasterPng(RASTER, SIZE, {
     colorTable: createColorTable("grey"),
     ...appearance,
   });
-  return [...PNG.sync.read(Buffer.from(pngBytes)).data.filter((_, index) => index % 4 === 0)];
+  return [
+    ...PNG.sync.read(Buffer.from(runJobSync(job))).data.filter((_, index) => index % 4 === 0),
+  ];
 }
 
 test("the first raster row is drawn at the top", () => {
