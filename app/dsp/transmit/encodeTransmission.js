@@ -62,9 +62,9 @@ export function* encodeTransmission(image, options) {
   const orientedImage = orientImage(image, { sideband, flip });
   const encodePicture = options.enhance ? encodeEnhanced : encodeClassic;
   const pictureJob = encodePicture(orientedImage, { fMinHz, fMaxHz, random }, writer.appendBlock);
-  yield* scaleProgress(pictureJob, 0, 0.9);
-  yield* scaleProgress(writer.normalize(), 0.9, 0.97);
-  yield* scaleProgress(mixTones(samples, tones), 0.97, 1);
+  yield* scaleProgress(pictureJob, 0, 0.94);
+  yield* scaleProgress(writer.normalize(), 0.94, 0.99);
+  yield* scaleProgress(mixTones(samples, tones), 0.99, 1);
 
   return {
     wavBytes,

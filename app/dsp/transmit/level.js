@@ -42,6 +42,7 @@ export function createNormalizingWriter(samples) {
   }
 
   function* normalize() {
+    if (signalPeak === 0) throw new RangeError("signal must not be silent");
     for (let index = 0; index < storedBlocks.length; index++) {
       const { output, peak } = storedBlocks[index];
       quantizeBlock(output, (PEAK_AMPLITUDE / INT16_MAX) * (peak / signalPeak), output);

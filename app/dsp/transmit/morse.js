@@ -2,7 +2,7 @@ import { convertMsToSamples } from "../timing";
 
 const WORDS_PER_MINUTE = 18;
 const DOT_LENGTH = convertMsToSamples(1200 / WORDS_PER_MINUTE);
-const EDGE_MS = 6;
+const EDGE_MS = 10;
 
 // Durations in dots.
 const ELEMENT_DURATIONS = { ".": 1, "-": 3 };

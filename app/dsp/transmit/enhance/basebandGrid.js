@@ -2,15 +2,17 @@ import { SAMPLE_RATE_HZ } from "../../presets";
 import { computeFftSize } from "../../timing";
 
 /** 171 ms, the window of most audio waterfalls. */
-const TYPICAL_WINDOW_LENGTH = 4096;
-const FRAMES_PER_WINDOW = 4;
+export const TYPICAL_WINDOW_LENGTH = 4096;
+export const FRAMES_PER_WINDOW = 4;
 
 /** Least ratio of the baseband sample rate to the span of the range. */
 const MIN_OVERSAMPLING = 1.12;
 
 /** Very short and very long rows are watched on waterfalls with a window to suit. */
 function chooseWindowLength(rowLength) {
-  return Math.max(Math.min(TYPICAL_WINDOW_LENGTH, 4 * rowLength), Math.min(16384, rowLength / 4));
+  if (rowLength <= 512) return TYPICAL_WINDOW_LENGTH / 2;
+  if (rowLength <= 8192) return TYPICAL_WINDOW_LENGTH;
+  return 2 * TYPICAL_WINDOW_LENGTH;
 }
 
 /**
@@ -25,8 +27,8 @@ export function createBasebandGrid({ width, height }, { fMinHz, fMaxHz }) {
   const rowLength = computeFftSize({ width, fMinHz, fMaxHz });
   const windowLength = chooseWindowLength(rowLength);
   const binWidthHz = SAMPLE_RATE_HZ / windowLength;
-  const firstOutputBin = Math.max(1, Math.ceil(fMinHz / binWidthHz));
-  const binCount = Math.floor(fMaxHz / binWidthHz) - firstOutputBin + 1;
+  const firstOutputBin = Math.max(1, Math.round(fMinHz / binWidthHz));
+  const binCount = Math.round(fMaxHz / binWidthHz) - firstOutputBin + 1;
   const frameLength = 2 ** Math.ceil(Math.log2(MIN_OVERSAMPLING * binCount));
   const firstBin = Math.ceil((frameLength - binCount) / 2);
   const length = (height * rowLength * frameLength) / windowLength;

@@ -1,8 +1,5 @@
 import FFT from "fft.js";
 
-/** Sine windows (exponent 1) reconstruct exactly at half overlap, which is every second frame. */
-export const SINE_FRAME_STEP = 2;
-
 function readFrame(signal, offset, window, frame) {
   for (let index = 0, end = window.length; index < end; index++) {
     const weight = window[index];

@@ -8,15 +8,15 @@ function measurePower(values) {
 }
 
 /**
- * Job that returns the RMS of the signal's louder parts: each section's power is weighted by its own
+ * Job that returns the RMS of the signal's louder parts: each hop's power is weighted by its own
  * square. A threshold from the plain RMS would crush the few bright rows of a dark picture.
  */
-export function* measureLoudRms(signal, { frameLength }) {
+export function* measureLoudRms(signal, { hop }) {
   let weightedPowerSum = 0;
   let weightSum = 0;
-  for (let start = 0; start < signal.length; start += frameLength) {
+  for (let start = 0; start < signal.length; start += 2 * hop) {
     yield start / signal.length;
-    const power = measurePower(signal.subarray(start, start + frameLength));
+    const power = measurePower(signal.subarray(start, start + 2 * hop));
     const weight = power ** 2;
     weightedPowerSum += weight * power;
     weightSum += weight;

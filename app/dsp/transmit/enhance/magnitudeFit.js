@@ -1,21 +1,25 @@
 import { assignRandomPhases } from "../randomPhases";
-import { createFrameTransform, SINE_FRAME_STEP } from "./frameTransform";
+import { FRAMES_PER_WINDOW } from "./basebandGrid";
+import { createFrameTransform } from "./frameTransform";
 
 const WINDOW_EXPONENT = 3;
 const WINDOW_MEAN_SQUARE = 5 / 16;
 const CORRECTION_GAIN = 1.1;
+
+/** Makes overlapping frames of unrelated phase add up to the power of their targets. */
+const RANDOM_PHASE_GAIN = 1 / (WINDOW_MEAN_SQUARE * Math.sqrt(FRAMES_PER_WINDOW));
 
 /** Keeps the division finite for a silent bin. */
 const MIN_POWER = 1e-24;
 
 /** Job that adds an inverse FFT of the targets with random phase: the start for fitMagnitudes. */
 export function* synthesizeRandomPhase(signal, targets, grid, random) {
-  const { addFrame } = createFrameTransform(grid, 1);
+  const { addFrame } = createFrameTransform(grid, WINDOW_EXPONENT);
   const spectrum = new Float64Array(2 * grid.frameLength);
-  for (let frame = 0; frame < grid.frameCount; frame += SINE_FRAME_STEP) {
+  for (let frame = 0; frame < grid.frameCount; frame++) {
     yield frame / grid.frameCount;
     assignRandomPhases(targets[frame], random, spectrum.subarray(2 * grid.firstBin));
-    addFrame(signal, frame, spectrum, 1 / Math.sqrt(WINDOW_MEAN_SQUARE));
+    addFrame(signal, frame, spectrum, RANDOM_PHASE_GAIN);
   }
 }
 

@@ -52,11 +52,12 @@ function clipSection(signal, startSample, endSample, point, { threshold, strengt
 }
 
 /**
- * Job that limits the envelope in place. It checks pointsPerSample points for each sample, because
- * peaks also lie between samples. Where the envelope exceeds `threshold`, it subtracts a pulse as
- * wide in frequency as the range, of `strength` times the excess.
+ * Job that limits the envelope in place to headroomDb above loudRms. It checks pointsPerSample
+ * points for each sample, because peaks also lie between samples. From a point over the limit it
+ * subtracts a pulse that is as wide in frequency as the range, and `strength` times the excess.
  */
-export function* clipPeaks(signal, grid, { threshold, strength, pointsPerSample }) {
+export function* clipPeaks(signal, grid, { loudRms, headroomDb, strength, pointsPerSample }) {
+  const threshold = loudRms * 10 ** (headroomDb / 20);
   const points = Array.from({ length: pointsPerSample }, (_, index) => ({
     interpolator: createKernel(index / pointsPerSample, 1),
     pulse: createKernel(index / pointsPerSample, grid.binCount / grid.frameLength),

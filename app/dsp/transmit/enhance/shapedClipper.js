@@ -1,6 +1,10 @@
 import { scaleProgress } from "../../jobs";
-import { createFrameTransform, SINE_FRAME_STEP } from "./frameTransform";
+import { createFrameTransform } from "./frameTransform";
 import { clipPeaks } from "./peakClipper";
+
+// Sine windows reconstruct exactly at half overlap, so every second frame is enough.
+const WINDOW_EXPONENT = 1;
+const FRAME_STEP = 2;
 
 const VALUES_PER_STEP = 16384;
 
@@ -44,8 +48,8 @@ export function* clipPeaksShaped(signal, targets, grid, clipOptions) {
     yield 0.3;
   }
 
-  const { analyzeFrame, addFrame } = createFrameTransform(grid, 1);
-  for (let frame = 0; frame < grid.frameCount; frame += SINE_FRAME_STEP) {
+  const { analyzeFrame, addFrame } = createFrameTransform(grid, WINDOW_EXPONENT);
+  for (let frame = 0; frame < grid.frameCount; frame += FRAME_STEP) {
     yield 0.3 + (0.7 * frame) / grid.frameCount;
     const spectrum = analyzeFrame(change, frame);
     const gain = weightSpectrum(spectrum, grid.firstBin, targets[frame]);

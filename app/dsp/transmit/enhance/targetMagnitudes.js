@@ -1,34 +1,6 @@
-import { clamp } from "../../../utils/clamp";
 import { scaleProgress } from "../../jobs";
+import { createColumnAxis, createRowAxis, computeCellTaps } from "./cellTaps";
 import { applyToneCurve, chooseToneCurve } from "./toneCurve";
-
-/** Pixels are interpolated linearly, but an edge between two large pixels is no wider than this. */
-const MAX_EDGE_CELL_COUNT = 4;
-
-// An unsharp mask offsets part of the blur that the receiver's window adds.
-const SHARPEN_AMOUNT = 0.5;
-const SHARPEN_CELL_COUNT = 7;
-
-/** Adds to `taps` the weights of a mean over `size` pixels, repeating the edge pixels. */
-function addBoxTaps(taps, { center, size, pixelCount }, gain) {
-  const start = center - size / 2;
-  const end = center + size / 2;
-  for (let pixel = Math.floor(start); pixel < end; pixel++) {
-    const index = clamp(pixel, 0, pixelCount - 1);
-    const coverage = Math.min(end, pixel + 1) - Math.max(start, pixel);
-    taps.set(index, (taps.get(index) ?? 0) + (gain * coverage) / size);
-  }
-}
-
-/** Pixel weights along one axis for the grid cell at `center`; all lengths are in pixels. */
-function computeCellTaps(center, cellSize, pixelCount) {
-  const taps = new Map();
-  const blurSize = SHARPEN_CELL_COUNT * cellSize;
-  const size = clamp(1, cellSize, MAX_EDGE_CELL_COUNT * cellSize);
-  addBoxTaps(taps, { center, size: blurSize, pixelCount }, -SHARPEN_AMOUNT);
-  addBoxTaps(taps, { center, size, pixelCount }, 1 + SHARPEN_AMOUNT);
-  return { firstIndex: Math.min(...taps.keys()), weights: Array.from(taps.values()) };
-}
 
 function resampleRow(pixels, rowOffset, tapsByBin) {
   const row = new Float32Array(tapsByBin.length);
@@ -55,16 +27,14 @@ function blendRows(rows, { firstIndex, weights }) {
 }
 
 /** Job that returns, for each frame of the grid, the magnitudes that its in-range bins should have. */
-export function* computeTargetMagnitudes(image, { fMinHz, fMaxHz }, grid) {
+export function* computeTargetMagnitudes(image, range, grid) {
   const { pixels, width, height } = image;
   const toneCurve = yield* scaleProgress(chooseToneCurve(image), 0, 0.1);
 
-  const columnsPerHz = width / (fMaxHz - fMinHz);
+  const columnAxis = createColumnAxis(image, range, grid);
   const tapsByBin = [];
   for (let bin = 0; bin < grid.binCount; bin++) {
-    const frequencyHz = (grid.carrierBin + grid.firstBin + bin) * grid.binWidthHz;
-    const center = (frequencyHz - fMinHz) * columnsPerHz;
-    tapsByBin.push(computeCellTaps(center, grid.binWidthHz * columnsPerHz, width));
+    tapsByBin.push(computeCellTaps(columnAxis, bin));
     yield 0.1;
   }
   const rows = [];
@@ -73,10 +43,10 @@ export function* computeTargetMagnitudes(image, { fMinHz, fMaxHz }, grid) {
     yield 0.1 + (0.3 * row) / height;
   }
 
-  const rowsPerFrame = (height * grid.hop) / grid.length;
+  const rowAxis = createRowAxis(image, grid);
   const targets = [];
   for (let frame = 0; frame < grid.frameCount; frame++) {
-    const target = blendRows(rows, computeCellTaps(frame * rowsPerFrame, rowsPerFrame, height));
+    const target = blendRows(rows, computeCellTaps(rowAxis, frame));
     applyToneCurve(target, toneCurve);
     targets.push(target);
     yield 0.4 + (0.6 * frame) / grid.frameCount;

@@ -1,7 +1,7 @@
 import { clamp } from "../../../utils/clamp";
 
 // A picture whose brightness has TYPICAL_DEVIATION spans TYPICAL_SPAN_DB from black to white.
-const TYPICAL_SPAN_DB = 26;
+const TYPICAL_SPAN_DB = 27;
 const TYPICAL_DEVIATION = 0.25;
 const CONTRAST_EXPONENT = 0.7;
 const MIN_SPAN_DB = 20;
