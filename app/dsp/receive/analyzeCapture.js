@@ -26,8 +26,9 @@ export function* analyzeCapture({ fMinHz, fMaxHz, readAudio }, resolution) {
   const signal = yield* scaleProgress(signalJob, 0, 0.15);
   const startS = findPictureStartS(signal, toneHz, pictureStartS);
   const rowCount = clamp(Math.round((endS - startS) / rowS), 0, height);
-  if (rowCount === 0)
+  if (rowCount === 0) {
     return { intensities: new Uint8Array(width * height), width, height, durationS: 0 };
+  }
 
   const startHz = fMinHz + toneHz - computeCenterHz(range);
   const grid = { startS, rowS, rowCount, startHz, columnHz: (fMaxHz - fMinHz) / width, width };

@@ -1,11 +1,11 @@
 import { createNoiseFloorTracker } from "./noiseFloor";
 import { COLUMN_COUNT, MIN_LEVEL_DB } from "./spectrumAnalyzer";
-import { getQuantile } from "./statistics";
+import { findPeakIndex, getQuantile } from "./statistics";
 import { findStoredRows, HISTORY_ROW_COUNT } from "./waterfallHistory";
 
 const DEFAULT_LEVELS = { floorDb: -100, ceilingDb: 0 };
 
-/** A signal sets the ceiling only if it fills the top 3% of the columns for SIGNAL_ROW_COUNT rows. */
+/** A signal sets the ceiling only if it fills 3% of the columns for SIGNAL_ROW_COUNT rows. */
 const SIGNAL_QUANTILE = 0.97;
 const SIGNAL_ROW_COUNT = 4;
 const ATTACK_WEIGHT = 0.25;
@@ -24,10 +24,7 @@ const STARTUP_ROW_COUNT = 12;
 
 /** The strongest peak, with the columns at the foot of its two slopes. */
 function findStrongestPeak(levelsDb) {
-  let peak = 0;
-  for (let column = 1; column < COLUMN_COUNT; column++) {
-    if (levelsDb[column] > levelsDb[peak]) peak = column;
-  }
+  const peak = findPeakIndex(levelsDb);
   let left = peak;
   while (left > 0 && levelsDb[left - 1] <= levelsDb[left]) left--;
   let right = peak;

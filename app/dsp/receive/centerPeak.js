@@ -1,6 +1,6 @@
 import { computeCenterHz } from "../frequencyRange";
 import { BIN_WIDTH_HZ } from "./spectrumAnalyzer";
-import { computeSum, convertDbToPower } from "./statistics";
+import { computeSum, convertDbToPower, findPeakIndex } from "./statistics";
 
 export const MAX_TUNING_ERROR_HZ = 30;
 
@@ -17,14 +17,6 @@ const MIN_LOBE_SHARE = 0.6;
 /** The bins whose centres lie in fMinHz..fMaxHz: start inclusive, end exclusive. */
 function findBins(fMinHz, fMaxHz) {
   return { start: Math.ceil(fMinHz / BIN_WIDTH_HZ), end: Math.floor(fMaxHz / BIN_WIDTH_HZ) + 1 };
-}
-
-function findPeakBin(binPowers, { start, end }) {
-  let peakBin = start;
-  for (let bin = start + 1; bin < end; bin++) {
-    if (binPowers[bin] > binPowers[peakBin]) peakBin = bin;
-  }
-  return peakBin;
 }
 
 function countBinsAbove(binPowers, start, end, thresholdPower) {
@@ -57,7 +49,7 @@ export function createCenterPeakMeter(range) {
   }
 
   return function measureCenterPeak(binPowers) {
-    const peakBin = findPeakBin(binPowers, searchBins);
+    const peakBin = findPeakIndex(binPowers, searchBins.start, searchBins.end);
     let power = 0;
     let weightedBinSum = 0;
     for (let bin = peakBin - LOBE_RADIUS_BINS; bin <= peakBin + LOBE_RADIUS_BINS; bin++) {

@@ -9,6 +9,15 @@ export function computeSum(values, start, end) {
   return sum;
 }
 
+/** Index of the first largest of values[start] to values[end - 1]. */
+export function findPeakIndex(values, start = 0, end = values.length) {
+  let peakIndex = start;
+  for (let index = start + 1; index < end; index++) {
+    if (values[index] > values[peakIndex]) peakIndex = index;
+  }
+  return peakIndex;
+}
+
 /** The value at `fraction` (0-1) of an ascending array. */
 export function getQuantile(sortedValues, fraction) {
   return sortedValues[Math.round(fraction * (sortedValues.length - 1))];

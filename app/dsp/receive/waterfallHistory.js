@@ -17,7 +17,7 @@ export function findStoredRows(totalRowCount, { offset, rowCount }) {
   };
 }
 
-/** Keeps the newest HISTORY_ROW_COUNT rows as bytes, where 0-255 is MIN_LEVEL_DB to MAX_LEVEL_DB. */
+/** Keeps the newest HISTORY_ROW_COUNT rows as bytes; 0-255 is MIN_LEVEL_DB to MAX_LEVEL_DB. */
 export function createWaterfallHistory() {
   const levels = new Uint8Array(HISTORY_ROW_COUNT * COLUMN_COUNT);
   const clampedLevels = new Uint8ClampedArray(levels.buffer);

@@ -1,5 +1,5 @@
 // Hann frames that overlap by half add up to the signal, so the receiver's own spectra are a
-// recording of it. Only the bins around the range are kept, as 16-bit values with a scale per frame.
+// recording of it. Only the bins around the range are kept, in 16 bits with a scale per frame.
 import FFT from "fft.js";
 import { BIN_WIDTH_HZ, computeKeptBins, ROW_DURATION_S } from "../spectrumAnalyzer";
 

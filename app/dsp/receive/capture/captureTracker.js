@@ -7,6 +7,9 @@ import { createWidebandDetector } from "./widebandDetector";
 /** A header tone is at the picture's peak level, so a line in that picture is weaker than this. */
 const MAX_LINE_RATIO = convertDbToPower(-4);
 
+/** In a narrower range, rows are so long that a painted line is as steady as a header tone. */
+const MIN_STEADINESS_SPAN_HZ = 500;
+
 /**
  * Decides which tones are header tones, and keeps one capture open for the latest of them.
  *
@@ -55,7 +58,8 @@ export function createCaptureTracker(range, { onHeaderTone, onCapture }) {
   }
 
   function handleToneEnd({ endS, wasSteady }) {
-    if (candidate && (wasSteady || !capture || capture.isPictureComplete())) acceptCandidate();
+    const isSine = wasSteady && range.fMaxHz - range.fMinHz >= MIN_STEADINESS_SPAN_HZ;
+    if (candidate && (isSine || !capture || capture.isPictureComplete())) acceptCandidate();
     candidate = null;
     capture?.startPicture(endS);
   }

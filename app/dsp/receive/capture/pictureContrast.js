@@ -4,11 +4,14 @@ import { createToneTable, LEVEL_COUNT } from "./toneCurve";
 // Black and white are quantiles within each column, then across the columns.
 const BLACK_PIXEL_QUANTILE = 0.02;
 const BLACK_COLUMN_QUANTILE = 0.12;
-const WHITE_PIXEL_QUANTILE = 0.98;
-const WHITE_COLUMN_QUANTILE = 0.93;
+const WHITE_PIXEL_QUANTILE = 0.99;
+const WHITE_COLUMN_QUANTILE = 0.96;
 
 /** A stroke too thin for WHITE_PIXEL_QUANTILE sets white at this fraction of its amplitude. */
 const MIN_WHITE_FRACTION = 0.5;
+
+/** If the median is within this ratio of the lowest pixels, it is the noise behind sparse text. */
+const MAX_NOISE_RATIO = 1.8;
 
 /** Without this limit, the speckle of an evenly bright picture would be stretched to black. */
 const MAX_BLACK_FRACTION = 0.35;
@@ -22,18 +25,22 @@ function sortColumn(amplitudes, width, column) {
 /** A carrier or the VOX hold tone fills too few columns to set white. */
 function* measureBlackAndWhite(amplitudes, width) {
   const columnLows = new Float64Array(width);
+  const columnMedians = new Float64Array(width);
   const columnHighs = new Float64Array(width);
   for (let column = 0; column < width; column++) {
     yield (0.5 * column) / width;
     const sortedAmplitudes = sortColumn(amplitudes, width, column);
     columnLows[column] = getQuantile(sortedAmplitudes, BLACK_PIXEL_QUANTILE);
+    columnMedians[column] = getQuantile(sortedAmplitudes, 0.5);
     columnHighs[column] = Math.max(
       getQuantile(sortedAmplitudes, WHITE_PIXEL_QUANTILE),
       MIN_WHITE_FRACTION * getQuantile(sortedAmplitudes, 1),
     );
   }
   const white = computeQuantile(columnHighs, WHITE_COLUMN_QUANTILE);
-  const black = computeQuantile(columnLows, BLACK_COLUMN_QUANTILE);
+  const low = computeQuantile(columnLows, BLACK_COLUMN_QUANTILE);
+  const median = computeQuantile(columnMedians, 0.5);
+  const black = median <= MAX_NOISE_RATIO * low ? median : low;
   return { black: Math.min(black, MAX_BLACK_FRACTION * white), white };
 }
 

@@ -60,8 +60,8 @@ function sampleColumns(magnitudes, startBin, binsPerColumn, rowAmplitudes) {
 }
 
 /**
- * Job that measures the relative amplitude of `signal` (see synthesizeSignal) in each pixel of a grid of
- * rowCount rows of rowS from startS, and `width` columns of columnHz from startHz.
+ * Job that measures the relative amplitude of `signal` (see synthesizeSignal) in each pixel of a
+ * grid of rowCount rows of rowS from startS, and `width` columns of columnHz from startHz.
  * Returns a Float32Array, earliest row first.
  */
 export function* measurePixelAmplitudes({ samples, sampleRateHz }, grid) {

@@ -6,7 +6,7 @@ const SPATIAL_DEVIATION = 1.1;
 const GUIDE_NEIGHBOR_WEIGHT = 0.12;
 
 /** A difference of this many standard deviations of the speckle gets a quarter of the weight. */
-const EDGE_DEVIATION_COUNT = 3;
+const EDGE_DEVIATION_COUNT = 2.5;
 
 /** Mean magnitude of the 3x3 second difference of unit Gaussian noise. */
 const SECOND_DIFFERENCE_GAIN = 6 * Math.sqrt(2 / Math.PI);

@@ -9,13 +9,13 @@ const CURVE_SPANS_DB = [1, 4, 8, 12, 16, 20, 24, 28, 32];
 const MAX_MEAN_BRIGHTNESS = 0.58;
 
 /** Lower levels are letterbox or background, and do not count towards the mean brightness. */
-const MIN_LIT_LEVEL = 0.01;
+const MIN_LIT_LEVEL = 0.02;
 
 // Text and line art have little between black and white, so both ends are clipped to flat tones.
-const MIN_BIMODALITY = 0.4;
-const FULL_BIMODALITY = 0.5;
-const TWO_TONE_SPAN_DB = 17;
-const TWO_TONE_CLIP = 0.11;
+const MIN_BIMODALITY = 0.28;
+const FULL_BIMODALITY = 0.46;
+const TWO_TONE_SPAN_DB = 20;
+const TWO_TONE_CLIP = 0.115;
 
 /** Maps a level (amplitude, 0-1) to a brightness (0-1). */
 function createCurve(spanDb) {
@@ -36,8 +36,9 @@ function computeMean(histogram, mapLevel, minLevel = 0) {
 
 /** Variance over the largest variance possible at the same mean: 1 for pure black and white. */
 function measureBimodality(histogram) {
-  const mean = computeMean(histogram, (level) => level);
-  const variance = computeMean(histogram, (level) => (level - mean) ** 2);
+  const applyCurve = createCurve(TWO_TONE_SPAN_DB);
+  const mean = computeMean(histogram, applyCurve);
+  const variance = computeMean(histogram, (level) => (applyCurve(level) - mean) ** 2);
   return variance === 0 ? 0 : variance / (mean * (1 - mean));
 }
 

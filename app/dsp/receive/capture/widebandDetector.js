@@ -1,6 +1,6 @@
 import { clamp } from "../../../utils/clamp";
 import { BIN_WIDTH_HZ, ROW_DURATION_S } from "../spectrumAnalyzer";
-import { convertDbToPower } from "../statistics";
+import { convertDbToPower, findPeakIndex } from "../statistics";
 import { measureBackground, measureQuietPower } from "./background";
 import { averageFrames } from "./bandHistory";
 
@@ -30,15 +30,14 @@ const ECHO_DELAY_S = 0.35;
 
 /** The first frame of a keyed tone holds only its edge, which is wideband. */
 const PRESENT_FRAME_COUNT = 2;
+
+/** Frames that a click can reach, before averaging. */
 const CLICK_FRAME_COUNT = 3;
 
 /** Measures the bands that exceed both the background and the skirts of the strongest band. */
 function measureActiveBands(bandPowers, backgroundPowers, backgroundGain, bandWidthHz) {
   const bandCount = bandPowers.length;
-  let peakBand = 0;
-  for (let band = 1; band < bandCount; band++) {
-    if (bandPowers[band] > bandPowers[peakBand]) peakBand = band;
-  }
+  const peakBand = findPeakIndex(bandPowers);
   const skirtPower = (bandPowers[peakBand] * KEYING_SKIRT_HZ) / bandWidthHz;
   let count = 0;
   let power = 0;

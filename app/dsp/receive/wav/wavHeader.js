@@ -38,7 +38,7 @@ function validateSignature(file) {
   }
 }
 
-/** Returns `{ id, offset, size }` of the chunk's body, or null if no chunk starts at headerOffset. */
+/** Returns `{ id, offset, size }` of the chunk's body, or null if none starts at headerOffset. */
 function readChunk(file, headerOffset) {
   const offset = headerOffset + CHUNK_HEADER_SIZE;
   if (offset > file.sizeBytes) return null;
