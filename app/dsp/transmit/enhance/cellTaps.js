@@ -7,7 +7,7 @@ import { TYPICAL_WINDOW_LENGTH } from "./basebandGrid";
 const MAX_EDGE_CELL_COUNT = 4;
 
 // An unsharp mask offsets part of the blur that the receiver's window adds.
-const SHARPEN_AMOUNT = 0.3;
+const SHARPEN_AMOUNT = 0.15;
 const SHARPEN_CELL_COUNT = 7;
 
 export function createColumnAxis({ width }, { fMinHz, fMaxHz }, grid) {

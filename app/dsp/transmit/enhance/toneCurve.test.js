@@ -16,10 +16,18 @@ test("a tenth less brightness is a tenth of spanDb lower", () => {
   expect(20 * Math.log10(magnitude)).toBeCloseTo(-4, 0);
 });
 
+function chooseSpanDb(computeBrightness) {
+  return runJobSync(chooseToneCurve(createImage(computeBrightness))).spanDb;
+}
+
 test.each([
-  ["a flat, bright picture", (x) => 0.9 + 0.1 * (x % 2), 40],
-  ["a black and white picture", (x) => x % 2, 20],
-  ["a uniform picture", () => 0.7, 40],
-])("%s gets the limit of the span", (_, computeBrightness, expectedDb) => {
-  expect(runJobSync(chooseToneCurve(createImage(computeBrightness))).spanDb).toBe(expectedDb);
+  ["a flat, bright picture", (x) => 0.9 + 0.1 * (x % 2)],
+  ["a uniform picture", () => 0.7],
+])("%s spans 40 dB", (_, computeBrightness) => {
+  expect(chooseSpanDb(computeBrightness)).toBe(40);
+});
+
+test("the mean brightness of a dark picture is 13 dB under white", () => {
+  const spanDb = chooseSpanDb((x) => (x % 10 === 0 ? 1 : 0));
+  expect((1 - 0.1) * spanDb).toBeCloseTo(13, 6);
 });
