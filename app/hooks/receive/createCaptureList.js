@@ -5,7 +5,7 @@ import { createRaster } from "../../image/waterfall/raster";
 import { createTaskQueue } from "../../utils/taskQueue";
 
 /** Audio kept for correcting the preset. Older captures keep only their picture. */
-export const AUDIO_BUDGET_BYTES = 40 * 1024 * 1024;
+export const AUDIO_BUDGET_BYTES = 16 * 1024 * 1024;
 
 /** Equal keys give equal pictures. Once the inferred preset is complete, more audio adds nothing. */
 function getAnalysisKey(snapshot, resolution) {
