@@ -16,7 +16,7 @@ export default function OutputVolumeScreen() {
           <ContentRow
             icon="thermometer-outline"
             label="Enhance runs warmer"
-            description="It sends about three times the average power at the same peak. Use the power your radio's manual gives for data modes."
+            description="It sends about four times the average power at the same peak. Use the power your radio's manual gives for data modes."
           />
         </SettingsGroup>
       </ScrollContent>

@@ -2,6 +2,7 @@ import { scaleProgress } from "../jobs";
 import { convertSamplesToMs } from "../timing";
 import { encodeClassic } from "./classicEncoder";
 import { encodeEnhanced } from "./enhance/enhanceEncoder";
+import { detectSparseImage } from "./enhance/sparseImage";
 import { createNormalizingWriter } from "./level";
 import { mixTones } from "./tones";
 import { planTransmission } from "./transmissionPlan";
@@ -60,7 +61,8 @@ export function* encodeTransmission(image, options) {
 
   const writer = createNormalizingWriter(samples.subarray(pictureStart, pictureEnd));
   const orientedImage = orientImage(image, { sideband, flip });
-  const encodePicture = options.enhance ? encodeEnhanced : encodeClassic;
+  const isEnhanced = options.enhance && !(yield* detectSparseImage(image));
+  const encodePicture = isEnhanced ? encodeEnhanced : encodeClassic;
   const pictureJob = encodePicture(orientedImage, { fMinHz, fMaxHz, random }, writer.appendBlock);
   yield* scaleProgress(pictureJob, 0, 0.94);
   yield* scaleProgress(writer.normalize(), 0.94, 0.99);

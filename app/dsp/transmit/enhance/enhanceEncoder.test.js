@@ -3,7 +3,7 @@ import { loadPicture, PICTURE_NAMES } from "../../../../bench/loadPicture";
 import { createStressPicture } from "../../../../bench/stressPictures";
 import { DEFAULT_RANGE } from "../../frequencyRange";
 import { runJobSync } from "../../jobs";
-import { encodeImage } from "../__fixtures__/signals";
+import { createImage, encodeImage } from "../__fixtures__/signals";
 import { renderPreview } from "../preview";
 
 describe("against Classic at STANDARD", () => {
@@ -45,4 +45,9 @@ test("the black beside text stays 35 dB under the text", () => {
   const { intensities, width } = runJobSync(renderPreview(samples, DEFAULT_RANGE));
   const leftMargin = intensities.filter((_, index) => index % width < 16);
   expect(Math.max(...leftMargin)).toBeLessThan(255 * (1 - 35 / 40));
+});
+
+test("a mark on under 0.5% of a dark frame is encoded as Classic", () => {
+  const image = createImage((column, row) => (column < 5 && row < 5 ? 1 : 0.02));
+  expect(encodeImage(image, { enhance: true }).samples).toEqual(encodeImage(image).samples);
 });
