@@ -17,7 +17,6 @@ export function createAudioIn(audioSession) {
   function start({ onSamples, onEnd }) {
     let stream = null;
     let subscription = null;
-
     const operation = audioSession.beginOperation({ onRelease: releaseStream, onEnd });
 
     function releaseStream() {
@@ -30,7 +29,6 @@ export function createAudioIn(audioSession) {
 
     function handleBlock({ data, sampleRate }) {
       operation.setWatchdog(BLOCK_TIMEOUT_MS, createInterruption("system"));
-
       if (operation.isActive()) onSamples(new Float32Array(data), sampleRate);
     }
 

@@ -17,7 +17,7 @@ export default function Dialog({ icon, tone, title, message, onCancel, children 
           contentContainerStyle={styles.content}
         >
           <IconTile name={icon} tone={tone} />
-          <AppText accessibilityRole="header" variant="heading">
+          <AppText accessibilityRole="header" variant="heading" isFixedLayout>
             {title}
           </AppText>
           <AppText tone="secondary">{message}</AppText>

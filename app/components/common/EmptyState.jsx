@@ -15,9 +15,11 @@ export default function EmptyState({ icon, isLoading, tone = "glow", title, mess
     >
       {isLoading && <ActivityIndicator color={theme.accent} />}
       {icon && <Icon name={icon} size={38} tone={tone} />}
-      <AppText variant="title" tone={tone} style={styles.title}>
-        {title}
-      </AppText>
+      {title && (
+        <AppText variant="title" tone={tone} style={styles.title}>
+          {title}
+        </AppText>
+      )}
       {message && (
         <AppText tone="secondary" style={styles.message}>
           {message}

@@ -1,5 +1,4 @@
 import { useMemo } from "react";
-
 import { getResolutionPreset } from "../../dsp/presets";
 import { useComposedRaster } from "../../hooks/transmit/useComposedRaster";
 import { useCallsignField } from "../../hooks/useCallsignField";

@@ -20,7 +20,7 @@ export default StyleSheet.create({
     alignSelf: "stretch",
     minHeight: SIZES.touchTarget,
     justifyContent: "center",
-    paddingHorizontal: 20,
+    paddingHorizontal: 14,
     backgroundColor: COLORS.danger,
   },
 });

@@ -27,18 +27,25 @@ export default function TextSheet({ text, onChangeText, onSelect, onClose }) {
   const callsign = useSettings((settings) => settings.callsign);
   const source = useMemo(() => ({ kind: "text", text }), [text]);
   const error = findTextError(text, typeface);
-  const isUsable = text.trim() !== "" && !error;
+  const isBlank = text.trim() === "";
+  const characterCount = countCharacters(text);
 
   return (
     <Sheet
       title="Text"
       onClose={onClose}
       footer={
-        <Button label="Use this text" disabled={!isUsable} onPress={() => onSelect(source)} />
+        <Button
+          label="Use this text"
+          disabled={isBlank || error !== undefined}
+          onPress={() => onSelect(source)}
+        />
       }
     >
       <PictureFrame size={frame} maxHeight={PREVIEW_HEIGHT}>
-        {countCharacters(text) <= MAX_TEXT_LENGTH && (
+        {isBlank || characterCount > MAX_TEXT_LENGTH ? (
+          <EmptyState icon="text-outline" tone="secondary" />
+        ) : (
           <SourcePicture label="Text preview" source={source} frame={frame} />
         )}
       </PictureFrame>
@@ -46,7 +53,7 @@ export default function TextSheet({ text, onChangeText, onSelect, onClose }) {
         label="Message"
         accessory={
           <AppText variant="tick" tone="secondary">
-            {countCharacters(text)}/{MAX_TEXT_LENGTH}
+            {characterCount}/{MAX_TEXT_LENGTH}
           </AppText>
         }
         value={text}

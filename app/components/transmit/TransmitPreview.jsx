@@ -12,7 +12,7 @@ import styles from "./TransmitPreview.styles";
 
 const ERROR_ADVICE = {
   black: "Black is silence. Choose another picture, or try Invert in Adjust.",
-  storage: "Free some space on your phone.",
+  storage: "Free some storage space.",
   encoder: "A lower resolution may help.",
 };
 
