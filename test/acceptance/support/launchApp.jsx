@@ -20,6 +20,8 @@ jest.requireMock("@shopify/react-native-skia").useTypeface = () => typeface;
 
 beforeEach(() => {
   jest.useFakeTimers();
+  // The encoders' random phase must not vary between runs.
+  Math.random = createRandom(2);
 });
 
 afterEach(() => {
