@@ -7,6 +7,7 @@ import { MAX_TEXT_LENGTH } from "../../image/text";
 import { createTextTemplates } from "../../image/textTemplates";
 import AppText from "../common/AppText";
 import Button from "../common/Button";
+import EmptyState from "../common/EmptyState";
 import Sheet from "../common/Sheet";
 import TextField from "../common/TextField";
 import { ToolButton, ToolRow } from "../common/ToolButton";
