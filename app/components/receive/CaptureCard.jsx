@@ -15,7 +15,7 @@ const RESOLUTION_OPTIONS = RESOLUTION_PRESETS.map(({ id }) => ({ value: id, labe
 
 function listNotes({ reachedLimit, isPartial, hasAudio }) {
   return [
-    isPartial && reachedLimit && "Capture stopped at its six-minute limit.",
+    reachedLimit && "Capture stopped at its six-minute limit.",
     isPartial && !reachedLimit && "Only part of this picture was received.",
     !hasAudio && "Its preset is now fixed, to make room for newer pictures.",
   ].filter(Boolean);

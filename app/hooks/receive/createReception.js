@@ -21,7 +21,7 @@ export function createReception({ audioIn, settingsState, txJobStore, log }) {
 
   async function onCaptureEnded(capture) {
     if (settingsState.getState().autoSaveEnabled && !capture.isSaved) await saveCapture(capture);
-    if (capture.reachedLimit && capture.isPartial) {
+    if (capture.reachedLimit) {
       showErrorToast("Capture reached its six-minute limit", "The part received is kept.");
     }
   }
