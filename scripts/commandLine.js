@@ -1,3 +1,4 @@
+import { parseArgs } from "node:util";
 import { validateRange } from "../app/dsp/frequencyRange";
 
 /** Parses "200-2800" into a valid `{ fMinHz, fMaxHz }`. */
@@ -17,4 +18,17 @@ export async function runCommand(main) {
     console.error(error.message);
     process.exitCode = 1;
   }
+}
+
+/** Runs a command of the form INPUT OUTPUT [options] as convertFile(inputPath, outputPath, values). */
+export function runFileCommand({ usage, options }, convertFile) {
+  return runCommand(() => {
+    const { values, positionals } = parseArgs({
+      options: { ...options, help: { type: "boolean" } },
+      allowPositionals: true,
+    });
+    if (values.help) return console.log(usage);
+    if (positionals.length !== 2) throw new Error(usage);
+    return convertFile(...positionals, values);
+  });
 }

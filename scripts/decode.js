@@ -1,15 +1,14 @@
 import { closeSync, fstatSync, openSync, readSync, writeFileSync } from "node:fs";
-import { parseArgs } from "node:util";
 import { PNG } from "pngjs";
 import { runJobSync } from "../app/dsp/jobs";
 import { analyzeCapture } from "../app/dsp/receive/analyzeCapture";
+import { FIXED_LEVELS } from "../app/dsp/receive/autoContrast";
 import { decodeRecording } from "../app/dsp/receive/decodeRecording";
 import { createReceiver } from "../app/dsp/receive/receiver";
 import { COLUMN_COUNT } from "../app/dsp/receive/spectrumAnalyzer";
 import { COLOR_COUNT, createColorTable } from "../app/image/colorMaps";
-import { parseRange, runCommand } from "./commandLine";
+import { parseRange, runFileCommand } from "./commandLine";
 
-const DISPLAY_SPAN_DB = 100;
 const GREY_PNG_OPTIONS = { colorType: 0, inputColorType: 0, inputHasAlpha: false };
 
 const USAGE = `usage: npm run -s decode -- INPUT.wav OUTPUT.png [options]
@@ -19,7 +18,6 @@ const USAGE = `usage: npm run -s decode -- INPUT.wav OUTPUT.png [options]
 const OPTIONS = {
   range: { type: "string", default: "200-2800" },
   capture: { type: "boolean" },
-  help: { type: "boolean" },
 };
 
 function pushFile(inputPath, receiver) {
@@ -36,7 +34,8 @@ function pushFile(inputPath, receiver) {
 }
 
 function convertLevelToColorIndex(levelDb) {
-  return (1 + levelDb / DISPLAY_SPAN_DB) * (COLOR_COUNT - 1);
+  const { floorDb, ceilingDb } = FIXED_LEVELS;
+  return ((levelDb - floorDb) / (ceilingDb - floorDb)) * (COLOR_COUNT - 1);
 }
 
 function receiveFile(inputPath, range) {
@@ -68,14 +67,7 @@ function encodeCapturePng(capture) {
   return PNG.sync.write({ data: Buffer.from(intensities), width, height }, { ...GREY_PNG_OPTIONS });
 }
 
-function main() {
-  const { values, positionals } = parseArgs({ options: OPTIONS, allowPositionals: true });
-  if (values.help) {
-    console.log(USAGE);
-    return;
-  }
-  if (positionals.length !== 2) throw new Error(USAGE);
-  const [inputPath, outputPath] = positionals;
+function decodeFile(inputPath, outputPath, values) {
   const { rows, headerTones, captures } = receiveFile(inputPath, parseRange(values.range));
   const summary = { rowCount: rows.length, headerTones };
 
@@ -89,4 +81,4 @@ function main() {
   console.log(JSON.stringify(summary));
 }
 
-runCommand(main);
+runFileCommand({ usage: USAGE, options: OPTIONS }, decodeFile);

@@ -1,15 +1,14 @@
 import { readFileSync, writeFileSync } from "node:fs";
-import { parseArgs } from "node:util";
 import { PNG } from "pngjs";
 import { runJobSync } from "../app/dsp/jobs";
 import { getResolutionPreset } from "../app/dsp/presets";
 import { encodeTransmission } from "../app/dsp/transmit/encodeTransmission";
 import { fitImage } from "../app/image/fitImage";
+import { HEADER_TONE_LIMITS_MS } from "../app/storage/settingsSchema";
 import { isValidCallsign, normalizeCallsign } from "../app/utils/callsign";
-import { parseRange, runCommand } from "./commandLine";
+import { parseRange, runFileCommand } from "./commandLine";
 
-const MIN_HEADER_MS = 300;
-const MAX_HEADER_MS = 2000;
+const { min: MIN_HEADER_MS, max: MAX_HEADER_MS } = HEADER_TONE_LIMITS_MS;
 
 const USAGE = `usage: npm run -s encode -- INPUT.png OUTPUT.wav [options]
   --resolution ID      QUICK, STANDARD (default), DETAIL or SLOW
@@ -30,7 +29,6 @@ const OPTIONS = {
   flip: { type: "boolean" },
   "morse-id": { type: "string" },
   "vox-hold": { type: "boolean" },
-  help: { type: "boolean" },
 };
 
 function parseHeaderMs(text) {
@@ -55,14 +53,7 @@ function readBitmap(inputPath) {
   }
 }
 
-function main() {
-  const { values, positionals } = parseArgs({ options: OPTIONS, allowPositionals: true });
-  if (values.help) {
-    console.log(USAGE);
-    return;
-  }
-  if (positionals.length !== 2) throw new Error(USAGE);
-  const [inputPath, outputPath] = positionals;
+function encodeFile(inputPath, outputPath, values) {
   const preset = getResolutionPreset(values.resolution.toUpperCase());
   const options = {
     ...parseRange(values.range),
@@ -77,4 +68,4 @@ function main() {
   writeFileSync(outputPath, runJobSync(encodeTransmission(image, options)).wavBytes);
 }
 
-runCommand(main);
+runFileCommand({ usage: USAGE, options: OPTIONS }, encodeFile);

@@ -65,7 +65,3 @@ export function useSettings(selector = (settings) => settings) {
 export function useUpdateSettings() {
   return useSettingsState().setState;
 }
-
-export function selectRange({ fMinHz, fMaxHz }) {
-  return { fMinHz, fMaxHz };
-}

@@ -28,6 +28,10 @@ export function validateRange(range) {
   if (violation) throw new RangeError(violation);
 }
 
+export function selectRange({ fMinHz, fMaxHz }) {
+  return { fMinHz, fMaxHz };
+}
+
 export function computeCenterHz({ fMinHz, fMaxHz }) {
   return (fMinHz + fMaxHz) / 2;
 }

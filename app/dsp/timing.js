@@ -20,3 +20,7 @@ export function computeFftSize({ width, fMinHz, fMaxHz }) {
 export function computePictureSampleCount({ width, height, fMinHz, fMaxHz }) {
   return height * computeFftSize({ width, fMinHz, fMaxHz });
 }
+
+export function computePictureDurationS(preset, range) {
+  return computePictureSampleCount({ ...preset, ...range }) / SAMPLE_RATE_HZ;
+}

@@ -41,6 +41,15 @@ function createSkiaImage(bitmap, track) {
   return track(Skia.Image.MakeImage(imageInfo, data, bitmap.width * 4));
 }
 
+export function createBilinearShader(skiaImage) {
+  return skiaImage.makeShaderOptions(
+    TileMode.Clamp,
+    TileMode.Clamp,
+    FilterMode.Linear,
+    MipmapMode.None,
+  );
+}
+
 /** Returns the bitmap that draw(canvas, paint, track) paints on the CPU. The paint is white. */
 export function renderBitmap(size, draw) {
   return runWithDisposal((track) => {
@@ -56,13 +65,7 @@ export function renderBitmap(size, draw) {
 /** Samples the bitmap bilinearly, its edges extended, under the matrix that transform(canvas) sets. */
 export function resampleBitmap(bitmap, size, transform) {
   return renderBitmap(size, (canvas, paint, track) => {
-    const shader = createSkiaImage(bitmap, track).makeShaderOptions(
-      TileMode.Clamp,
-      TileMode.Clamp,
-      FilterMode.Linear,
-      MipmapMode.None,
-    );
-    paint.setShader(track(shader));
+    paint.setShader(track(createBilinearShader(createSkiaImage(bitmap, track))));
     paint.setBlendMode(BlendMode.Src);
     transform(canvas);
     canvas.drawPaint(paint);

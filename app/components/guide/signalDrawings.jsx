@@ -1,7 +1,7 @@
 import { G, Path, Rect } from "react-native-svg";
 import { DEFAULT_RANGE } from "../../dsp/frequencyRange";
-import { RESOLUTION_PRESETS, SAMPLE_RATE_HZ } from "../../dsp/presets";
-import { computePictureSampleCount } from "../../dsp/timing";
+import { RESOLUTION_PRESETS } from "../../dsp/presets";
+import { computePictureDurationS } from "../../dsp/timing";
 import { useTheme } from "../../theme/themes";
 import { COLORS } from "../../theme/tokens";
 import { formatDuration } from "../../utils/format";
@@ -81,7 +81,7 @@ export function LevelDrawing() {
 export function PresetDrawing() {
   const theme = useTheme();
   return RESOLUTION_PRESETS.map((preset, index) => {
-    const durationS = computePictureSampleCount({ ...preset, ...DEFAULT_RANGE }) / SAMPLE_RATE_HZ;
+    const durationS = computePictureDurationS(preset, DEFAULT_RANGE);
     const barWidth = durationS * 2.1;
     return (
       <G key={preset.id} transform={`translate(0 ${16 + index * 22})`}>

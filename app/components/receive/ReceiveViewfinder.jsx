@@ -1,6 +1,7 @@
 import { shallow } from "zustand/shallow";
-import { selectRange, useSettings } from "../../context/AppSettingsProvider";
+import { useSettings } from "../../context/AppSettingsProvider";
 import { useRxSession, useWaterfallView } from "../../context/ReceiveProvider";
+import { selectRange } from "../../dsp/frequencyRange";
 import { describeInput, describeRxSession } from "../../hooks/receive/rxStatus";
 import { useAudioRoute } from "../../hooks/useAudioRoute";
 import { formatRange } from "../../utils/format";

@@ -1,5 +1,6 @@
-import { selectRange, useSettings, useUpdateSettings } from "../../context/AppSettingsProvider";
+import { useSettings, useUpdateSettings } from "../../context/AppSettingsProvider";
 import { useIsSending } from "../../context/TransmitProvider";
+import { selectRange } from "../../dsp/frequencyRange";
 import { findFrequencyPreset, FREQUENCY_PRESETS, RESOLUTION_PRESETS } from "../../dsp/presets";
 import { computeTotalMs } from "../../dsp/transmit/encodeTransmission";
 import { selectSignalSettings } from "../../hooks/transmit/signalSettings";

@@ -1,9 +1,10 @@
 import { createNoiseFloorTracker } from "./noiseFloor";
 import { COLUMN_COUNT, MIN_LEVEL_DB } from "./spectrumAnalyzer";
-import { findPeakIndex, getQuantile } from "./statistics";
+import { findPeakIndex, getQuantile } from "../statistics";
 import { findStoredRows, HISTORY_ROW_COUNT } from "./waterfallHistory";
 
-const DEFAULT_LEVELS = { floorDb: -100, ceilingDb: 0 };
+/** The waterfall's scale without AUTO, and with AUTO until there are rows to fit. */
+export const FIXED_LEVELS = { floorDb: -100, ceilingDb: 0 };
 
 /** A signal sets the ceiling only if it fills 3% of the columns for SIGNAL_ROW_COUNT rows. */
 const SIGNAL_QUANTILE = 0.97;
@@ -73,7 +74,7 @@ export function createAutoContrast() {
 
   function getLevels(view) {
     const { startRow, endRow } = findStoredRows(totalRowCount, view);
-    if (endRow <= Math.max(startRow, firstNoiseRow)) return DEFAULT_LEVELS;
+    if (endRow <= Math.max(startRow, firstNoiseRow)) return FIXED_LEVELS;
     let highestDb = MIN_LEVEL_DB;
     for (let row = startRow; row < endRow; row++) {
       const levelDb = signalLevelsDb[row % HISTORY_ROW_COUNT];

@@ -12,7 +12,7 @@ import { createRandom } from "../../../test/support/random";
 import { DEFAULT_RANGE } from "../frequencyRange";
 import { getResolutionPreset } from "../presets";
 import { createAutoContrast } from "./autoContrast";
-import { computeQuantile } from "./statistics";
+import { computeQuantile } from "../statistics";
 
 const LIVE_VIEW = { offset: 0, rowCount: 60 };
 

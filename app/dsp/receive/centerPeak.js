@@ -1,6 +1,6 @@
 import { computeCenterHz } from "../frequencyRange";
 import { BIN_WIDTH_HZ } from "./spectrumAnalyzer";
-import { computeSum, convertDbToPower, findPeakIndex } from "./statistics";
+import { computeSum, convertDbToPower, countValuesAbove, findPeakIndex } from "../statistics";
 
 export const MAX_TUNING_ERROR_HZ = 30;
 
@@ -19,14 +19,6 @@ function findBins(fMinHz, fMaxHz) {
   return { start: Math.ceil(fMinHz / BIN_WIDTH_HZ), end: Math.floor(fMaxHz / BIN_WIDTH_HZ) + 1 };
 }
 
-function countBinsAbove(binPowers, start, end, thresholdPower) {
-  let count = 0;
-  for (let bin = start; bin < end; bin++) {
-    if (binPowers[bin] > thresholdPower) count++;
-  }
-  return count;
-}
-
 /**
  * Returns `measureCenterPeak(binPowers)`, which describes the strongest peak near the centre of the
  * range in one frame as `{ power, frequencyHz, isTone }`. isTone: it is the range's one peak.
@@ -42,9 +34,9 @@ export function createCenterPeakMeter(range) {
     const outerLimit = peakPower / MIN_RATIO_TO_OUTER_BINS;
     return (
       lobePower >= MIN_LOBE_SHARE * computeSum(binPowers, centerBins.start, centerBins.end) &&
-      countBinsAbove(binPowers, start, centerBins.start, outerLimit) === 0 &&
-      countBinsAbove(binPowers, centerBins.end, end, outerLimit) === 0 &&
-      countBinsAbove(binPowers, start, end, peakPower / MIN_RATIO_TO_MEDIAN) < (end - start) / 2
+      countValuesAbove(binPowers, start, centerBins.start, outerLimit) === 0 &&
+      countValuesAbove(binPowers, centerBins.end, end, outerLimit) === 0 &&
+      countValuesAbove(binPowers, start, end, peakPower / MIN_RATIO_TO_MEDIAN) < (end - start) / 2
     );
   }
 

@@ -1,7 +1,7 @@
 import { computeCenterHz } from "../frequencyRange";
 import { createCenterPeakMeter, MAX_TUNING_ERROR_HZ } from "./centerPeak";
 import { BIN_WIDTH_HZ, ROW_DURATION_S } from "./spectrumAnalyzer";
-import { computeQuantile, convertDbToPower } from "./statistics";
+import { computeQuantile, convertDbToPower } from "../statistics";
 
 const HOLD_S = 0.5;
 export const HOLD_FRAME_COUNT = Math.ceil(HOLD_S / ROW_DURATION_S);

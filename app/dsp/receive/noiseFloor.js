@@ -1,6 +1,6 @@
 import { clamp } from "../../utils/clamp";
 import { ROW_DURATION_S } from "./spectrumAnalyzer";
-import { getQuantile } from "./statistics";
+import { getQuantile } from "../statistics";
 
 // Weights of one row in an exponential average.
 const FAST_WEIGHT = 0.5;

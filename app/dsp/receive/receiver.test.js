@@ -9,7 +9,7 @@ import { createRandom } from "../../../test/support/random";
 import { DEFAULT_RANGE } from "../frequencyRange";
 import { getResolutionPreset } from "../presets";
 import { createReceiver } from "./receiver";
-import { computeQuantile } from "./statistics";
+import { computeQuantile } from "../statistics";
 
 function createRowCollector() {
   const rows = [];

@@ -1,5 +1,6 @@
 import { computeCenterHz } from "../frequencyRange";
 import { BIN_WIDTH_HZ, COLUMN_COUNT } from "../receive/spectrumAnalyzer";
+import { findPeakIndex } from "../statistics";
 import { computeIdFrequencyHz } from "./tones";
 import { computeVoxHoldFrequencyHz } from "./transmissionPlan";
 
@@ -10,18 +11,6 @@ const MIN_TOP_DB = -50;
 
 /** Rows whose peak is this far under the brightest row's do not count towards the top. */
 const HIGHLIGHT_SPAN_DB = 4;
-
-function findPeakColumn(levelsDb, firstColumn) {
-  let peakColumn = firstColumn;
-  let peakDb = -Infinity;
-  for (let column = firstColumn, end = levelsDb.length; column < end; column++) {
-    if (levelsDb[column] > peakDb) {
-      peakDb = levelsDb[column];
-      peakColumn = column;
-    }
-  }
-  return peakColumn;
-}
 
 /**
  * Finds the level of the picture's highlights from waterfall rows. The header tone, Morse ID and
@@ -36,7 +25,7 @@ export function createPictureLevelMeter(range) {
   const peaksDb = [MIN_TOP_DB];
 
   function addRow(levelsDb) {
-    const peakColumn = findPeakColumn(levelsDb, firstColumn);
+    const peakColumn = findPeakIndex(levelsDb, firstColumn);
     const peakHz = range.fMinHz + (peakColumn + 0.5) * columnWidthHz;
     const isTone = toneFrequenciesHz.some(
       (frequencyHz) => Math.abs(peakHz - frequencyHz) <= 2 * BIN_WIDTH_HZ + columnWidthHz,

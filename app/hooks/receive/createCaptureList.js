@@ -1,4 +1,5 @@
 import { createStore } from "zustand";
+import { selectRange } from "../../dsp/frequencyRange";
 import { runJob } from "../../dsp/jobs";
 import { analyzeCapture } from "../../dsp/receive/analyzeCapture";
 import { createRaster } from "../../image/waterfall/raster";
@@ -20,7 +21,7 @@ function getAnalysisKey(snapshot, resolution) {
 export function createCaptureList({ onCaptureEnded, onAnalysisError }) {
   const store = createStore(() => ({ captures: [] }));
   const enqueueTask = createTaskQueue();
-  /** The receiver's newest snapshot, which holds the audio, by capture id in order of arrival. */
+  /** The receiver's newest snapshot, which holds the audio, by capture id. */
   const snapshots = new Map();
   let receiverCount = 0;
 
@@ -36,11 +37,11 @@ export function createCaptureList({ onCaptureEnded, onAnalysisError }) {
     }));
   }
 
-  function addCapture(id, { fMinHz, fMaxHz }, picture) {
+  function addCapture(id, snapshot, picture) {
     const capture = {
       id,
       createdAt: new Date().toISOString(),
-      range: { fMinHz, fMaxHz },
+      range: selectRange(snapshot),
       correctedResolution: null,
       isMirrored: false,
       isFlipped: false,
@@ -107,7 +108,7 @@ export function createCaptureList({ onCaptureEnded, onAnalysisError }) {
     },
     /** `orientation` holds isMirrored, isFlipped or both. */
     setOrientation: (id, orientation) => updateCapture(id, { ...orientation, isSaved: false }),
-    /** Has no effect if the picture was redrawn or turned while it was being saved. */
+    /** A capture that was redrawn, mirrored or flipped during its save stays unsaved. */
     markSaved(savedCapture) {
       const capture = findCapture(savedCapture.id);
       const isSaved = ["raster", "isMirrored", "isFlipped"].every(

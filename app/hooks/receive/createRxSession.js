@@ -1,4 +1,5 @@
 import { shallow } from "zustand/shallow";
+import { selectRange } from "../../dsp/frequencyRange";
 import { runJob } from "../../dsp/jobs";
 import { decodeRecording } from "../../dsp/receive/decodeRecording";
 import { measureInputLevel } from "../../dsp/receive/inputLevel";
@@ -20,8 +21,7 @@ export function createRxSession({ audioIn, settingsState, txJobStore, waterfall,
   let pendingFile = null;
 
   function getSelectedRange() {
-    const { fMinHz, fMaxHz } = settingsState.getState();
-    return { fMinHz, fMaxHz };
+    return selectRange(settingsState.getState());
   }
 
   function openReceiver(recording) {

@@ -1,6 +1,5 @@
+import { FIXED_LEVELS } from "../../dsp/receive/autoContrast";
 import { MIN_LEVEL_DB } from "../../dsp/receive/waterfallHistory";
-
-const FIXED_LEVELS = { floorDb: -100, ceilingDb: 0 };
 
 /** Returns drawRaster's blackLevel and whiteLevel for the stored rows. */
 export function computeWaterfallLevels(autoLevels, { rxGainDb, autoContrastEnabled }) {

@@ -1,6 +1,6 @@
-import { selectRange, useSettings, useSettingsState } from "../../context/AppSettingsProvider";
+import { useSettings, useSettingsState } from "../../context/AppSettingsProvider";
 import { useTransmitter } from "../../context/TransmitProvider";
-import { moveRangeEdge } from "../../dsp/frequencyRange";
+import { moveRangeEdge, selectRange } from "../../dsp/frequencyRange";
 
 export const EDGE_LABELS = { fMinHz: "Lowest frequency", fMaxHz: "Highest frequency" };
 

@@ -1,13 +1,6 @@
-import {
-  AlphaType,
-  ClipOp,
-  ColorType,
-  FilterMode,
-  MipmapMode,
-  Skia,
-  TileMode,
-} from "@shopify/react-native-skia";
+import { AlphaType, ClipOp, ColorType, Skia } from "@shopify/react-native-skia";
 import { COLOR_COUNT } from "../colorMaps";
+import { createBilinearShader, runWithDisposal } from "../skiaBitmap";
 
 const STRIP_HEIGHT = 24;
 
@@ -24,19 +17,11 @@ const COLOR_MAP_EFFECT = Skia.RuntimeEffect.Make(`
   }
 `);
 
-function createImageShader(bytes, width, height, colorType) {
-  const data = Skia.Data.fromBytes(bytes);
+function createImageShader(bytes, width, height, colorType, track) {
+  const data = track(Skia.Data.fromBytes(bytes));
   const imageInfo = { width, height, colorType, alphaType: AlphaType.Opaque };
-  const image = Skia.Image.MakeImage(imageInfo, data, bytes.length / height);
-  const shader = image.makeShaderOptions(
-    TileMode.Clamp,
-    TileMode.Clamp,
-    FilterMode.Linear,
-    MipmapMode.None,
-  );
-  image.dispose();
-  data.dispose();
-  return shader;
+  const image = track(Skia.Image.MakeImage(imageInfo, data, bytes.length / height));
+  return track(createBilinearShader(image));
 }
 
 /**
@@ -45,24 +30,25 @@ function createImageShader(bytes, width, height, colorType) {
  */
 export function drawRaster(canvas, raster, { width, height }, appearance) {
   const { colorTable, blackLevel = 0, whiteLevel = 1, isMirrored, isFlipped } = appearance;
-  const childShaders = [
-    createImageShader(raster.readIntensities(), raster.width, raster.height, ColorType.Gray_8),
-    createImageShader(colorTable, COLOR_COUNT, 1, ColorType.RGBA_8888),
-  ];
-  const shader = COLOR_MAP_EFFECT.makeShaderWithChildren([blackLevel, whiteLevel], childShaders);
-  const paint = Skia.Paint();
-  paint.setShader(shader);
+  const intensities = raster.readIntensities();
+  runWithDisposal((track) => {
+    const childShaders = [
+      createImageShader(intensities, raster.width, raster.height, ColorType.Gray_8, track),
+      createImageShader(colorTable, COLOR_COUNT, 1, ColorType.RGBA_8888, track),
+    ];
+    const shader = COLOR_MAP_EFFECT.makeShaderWithChildren([blackLevel, whiteLevel], childShaders);
+    const paint = track(Skia.Paint());
+    paint.setShader(track(shader));
 
-  canvas.save();
-  canvas.translate(isMirrored ? width : 0, isFlipped ? height : 0);
-  canvas.scale(
-    (isMirrored ? -width : width) / raster.width,
-    (isFlipped ? -height : height) / raster.height,
-  );
-  canvas.drawRect(Skia.XYWHRect(0, 0, raster.width, raster.height), paint);
-  canvas.restore();
-
-  for (const skiaObject of [paint, shader, ...childShaders]) skiaObject.dispose();
+    canvas.save();
+    canvas.translate(isMirrored ? width : 0, isFlipped ? height : 0);
+    canvas.scale(
+      (isMirrored ? -width : width) / raster.width,
+      (isFlipped ? -height : height) / raster.height,
+    );
+    canvas.drawRect(Skia.XYWHRect(0, 0, raster.width, raster.height), paint);
+    canvas.restore();
+  });
 }
 
 /** Job that returns the PNG bytes of drawRaster's output. It draws on the CPU, a strip per step. */

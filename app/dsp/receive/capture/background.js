@@ -1,6 +1,6 @@
 import { HOLD_FRAME_COUNT } from "../headerDetector";
 import { BIN_WIDTH_HZ } from "../spectrumAnalyzer";
-import { computeQuantile, convertDbToPower } from "../statistics";
+import { computeQuantile, convertDbToPower } from "../../statistics";
 import { averageFrames } from "./bandHistory";
 
 /** Bands nearer than this to the header tone hold its leakage, and no measure of the background. */

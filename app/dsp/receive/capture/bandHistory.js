@@ -1,5 +1,5 @@
 import { BIN_WIDTH_HZ } from "../spectrumAnalyzer";
-import { computeSum } from "../statistics";
+import { computeSum } from "../../statistics";
 
 const TARGET_BAND_COUNT = 64;
 const MIN_BINS_PER_BAND = 2;

@@ -1,5 +1,5 @@
-import { RESOLUTION_PRESETS, SAMPLE_RATE_HZ } from "../../presets";
-import { computePictureSampleCount } from "../../timing";
+import { RESOLUTION_PRESETS } from "../../presets";
+import { computePictureDurationS } from "../../timing";
 import { ROW_DURATION_S } from "../spectrumAnalyzer";
 import { createBandRecorder } from "./bandRecording";
 
@@ -13,10 +13,6 @@ const PICTURE_TIMEOUT_S = 5;
 
 /** Echo delays the measured end of the header tone, and with it the picture's expected end. */
 const END_TOLERANCE_S = 0.25;
-
-export function computePictureDurationS(preset, range) {
-  return computePictureSampleCount({ ...preset, ...range }) / SAMPLE_RATE_HZ;
-}
 
 /**
  * Records what follows `tone` and infers the preset of the picture in it. A snapshot holds:

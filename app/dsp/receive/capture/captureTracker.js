@@ -1,5 +1,5 @@
 import { createHeaderDetector } from "../headerDetector";
-import { convertDbToPower } from "../statistics";
+import { convertDbToPower } from "../../statistics";
 import { createBandHistory } from "./bandHistory";
 import { createCapture } from "./capture";
 import { createWidebandDetector } from "./widebandDetector";

@@ -1,4 +1,4 @@
-import { computeQuantile, getQuantile } from "../statistics";
+import { computeQuantile, getQuantile } from "../../statistics";
 import { createToneTable, LEVEL_COUNT } from "./toneCurve";
 
 // Black and white are quantiles within each column, then across the columns.

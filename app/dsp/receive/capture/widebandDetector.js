@@ -1,6 +1,6 @@
 import { clamp } from "../../../utils/clamp";
 import { BIN_WIDTH_HZ, ROW_DURATION_S } from "../spectrumAnalyzer";
-import { convertDbToPower, findPeakIndex } from "../statistics";
+import { convertDbToPower, findPeakIndex } from "../../statistics";
 import { measureBackground, measureQuietPower } from "./background";
 import { averageFrames } from "./bandHistory";
 

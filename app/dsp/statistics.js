@@ -26,3 +26,11 @@ export function getQuantile(sortedValues, fraction) {
 export function computeQuantile(values, fraction) {
   return getQuantile(new Float64Array(values).sort(), fraction);
 }
+
+export function countValuesAbove(values, start, end, threshold) {
+  let count = 0;
+  for (let index = start; index < end; index++) {
+    if (values[index] > threshold) count++;
+  }
+  return count;
+}
