@@ -20,7 +20,7 @@ import { FONT_ASSETS } from "./theme/fontAssets";
 SplashScreen.preventAutoHideAsync();
 
 /** Everything that a restart from the error screen creates anew. */
-function Station() {
+function AppContent() {
   return (
     <LogProvider>
       <TransmitProvider>
@@ -43,7 +43,7 @@ export default function App({ services }) {
         <ServicesProvider services={services}>
           <AppSettingsProvider>
             <TypefaceProvider>
-              <ErrorBoundary>{(areFontsLoaded || fontError) && <Station />}</ErrorBoundary>
+              <ErrorBoundary>{(areFontsLoaded || fontError) && <AppContent />}</ErrorBoundary>
             </TypefaceProvider>
             <ToastHost />
           </AppSettingsProvider>

@@ -2,7 +2,7 @@ import ControlPanel from "../components/crt/ControlPanel";
 import { TabScreen } from "../components/navigation/Screen";
 import ReceiveActions from "../components/receive/ReceiveActions";
 import ReceiveControls from "../components/receive/ReceiveControls";
-import ReceiveDeck from "../components/receive/ReceiveDeck";
+import ReceiveControlBar from "../components/receive/ReceiveControlBar";
 import ReceiveViewfinder from "../components/receive/ReceiveViewfinder";
 import UnsavedRowsDialog from "../components/receive/UnsavedRowsDialog";
 
@@ -13,7 +13,7 @@ export default function ReceiveScreen() {
       <ControlPanel>
         <ReceiveControls />
       </ControlPanel>
-      <ReceiveDeck />
+      <ReceiveControlBar />
       <UnsavedRowsDialog />
     </TabScreen>
   );

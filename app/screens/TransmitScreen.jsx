@@ -4,7 +4,7 @@ import FrequencyRangeSlider from "../components/transmit/FrequencyRangeSlider";
 import PresetChips from "../components/transmit/PresetChips";
 import SourceButtons from "../components/transmit/SourceButtons";
 import TransmitActions from "../components/transmit/TransmitActions";
-import TransmitDeck from "../components/transmit/TransmitDeck";
+import TransmitControlBar from "../components/transmit/TransmitControlBar";
 import TransmitViewfinder from "../components/transmit/TransmitViewfinder";
 
 export default function TransmitScreen() {
@@ -16,7 +16,7 @@ export default function TransmitScreen() {
         <PresetChips />
         <FrequencyRangeSlider />
       </ControlPanel>
-      <TransmitDeck />
+      <TransmitControlBar />
     </TabScreen>
   );
 }

@@ -12,7 +12,7 @@ export default function StatusLine({ status, details, detailTone = "secondary", 
     <View style={styles.container}>
       <Scanlines />
       <View style={styles.row}>
-        <View style={[styles.lamp, styles[status.tone]]} />
+        <View style={[styles.indicator, styles[status.tone]]} />
         <AppText
           variant="readout"
           tone={status.tone === "warning" ? "warning" : "glow"}

@@ -2,7 +2,7 @@ import { createThemedStyles } from "../../theme/themes";
 
 const LINE_HEIGHT = 18;
 
-function createLampStyle(color) {
+function createIndicatorStyle(color) {
   return { backgroundColor: color, boxShadow: `0 0 6px ${color}` };
 }
 
@@ -15,10 +15,10 @@ export default createThemedStyles((theme) => ({
     paddingHorizontal: 14,
     paddingVertical: 9,
   },
-  lamp: { width: 7, height: 7, borderRadius: 4 },
-  normal: createLampStyle(theme.accent),
-  onAir: createLampStyle(theme.danger),
-  warning: createLampStyle(theme.warning),
+  indicator: { width: 7, height: 7, borderRadius: 4 },
+  normal: createIndicatorStyle(theme.accent),
+  onAir: createIndicatorStyle(theme.danger),
+  warning: createIndicatorStyle(theme.warning),
   text: { flexShrink: 1 },
   // A detail that does not fit wraps onto a second line, which is hidden.
   details: {

@@ -11,9 +11,9 @@ const ICONS = { Transmit: "radio-outline", Receive: "pulse-outline", Log: "album
 
 export default function TabBar({ state, navigation, insets }) {
   const styles = useStyles();
-  const lampStyles = {
-    Transmit: useIsSending() && styles.sendingLamp,
-    Receive: useRxSession(selectIsActive) && styles.listeningLamp,
+  const indicatorStyles = {
+    Transmit: useIsSending() && styles.sendingIndicator,
+    Receive: useRxSession(selectIsActive) && styles.listeningIndicator,
   };
   return (
     <View accessibilityRole="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
@@ -31,7 +31,7 @@ export default function TabBar({ state, navigation, insets }) {
           >
             <View>
               <Icon name={ICONS[name]} size={22} tone={tone} />
-              {lampStyles[name] && <View style={[styles.lamp, lampStyles[name]]} />}
+              {indicatorStyles[name] && <View style={[styles.indicator, indicatorStyles[name]]} />}
             </View>
             <AppText variant="label" tone={tone} isFixedLayout>
               {name}

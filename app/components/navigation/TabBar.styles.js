@@ -8,7 +8,7 @@ export default createThemedStyles((theme) => ({
     backgroundColor: theme.background,
   },
   tab: { flex: 1, minHeight: 52, alignItems: "center", justifyContent: "center", gap: 2 },
-  lamp: { position: "absolute", top: 0, right: -10, width: 7, height: 7, borderRadius: 4 },
-  sendingLamp: { backgroundColor: theme.danger },
-  listeningLamp: { backgroundColor: theme.accent },
+  indicator: { position: "absolute", top: 0, right: -10, width: 7, height: 7, borderRadius: 4 },
+  sendingIndicator: { backgroundColor: theme.danger },
+  listeningIndicator: { backgroundColor: theme.accent },
 }));

@@ -34,7 +34,7 @@ function createSlowAudioCache(fileStore) {
   return { ...audioCache, writeWav };
 }
 
-function createStation() {
+function createFixture() {
   resetAudioDevice({ isPatched: true, getDurationMs: () => 600 });
   const services = createAudioServices();
   const wavsByUri = new Map();
@@ -105,7 +105,7 @@ const anySequence = fc.array(fc.tuple(anyAction, fc.constantFrom(...WAIT_TIMES_M
 
 /** Asserts the invariants after each step, and returns the number of playbacks. */
 async function runSequence(steps) {
-  const { actions, describeInputs, describeWav } = createStation();
+  const { actions, describeInputs, describeWav } = createFixture();
   /** Audio that was requested since the last cancellation or playback. */
   let requestedAudio = [];
   let playbackCount = 0;

@@ -2,7 +2,7 @@ import { createThemedStyles } from "../../theme/themes";
 import { RADII, SIZES } from "../../theme/tokens";
 
 export default createThemedStyles((theme) => ({
-  deck: {
+  bar: {
     flexDirection: "row",
     alignItems: "center",
     justifyContent: "center",

@@ -1,12 +1,12 @@
 import { View } from "react-native";
 import AppPressable from "../common/AppPressable";
 import AppText from "../common/AppText";
-import useStyles from "./ControlDeck.styles";
+import useStyles from "./ControlBar.styles";
 
 /** The pinned row of a PrimaryButton between two SideControls. */
-export function ControlDeck({ children }) {
+export function ControlBar({ children }) {
   const styles = useStyles();
-  return <View style={styles.deck}>{children}</View>;
+  return <View style={styles.bar}>{children}</View>;
 }
 
 /** `badge` is a short text on the corner of the tile. */

@@ -5,7 +5,7 @@ import { getResolutionPreset } from "../../dsp/presets";
 import { useInputSheet } from "../../hooks/transmit/useInputSheet";
 import Icon from "../common/Icon";
 import SwitchIndicator from "../common/SwitchIndicator";
-import { ControlDeck, SideControl, Thumbnail } from "../crt/ControlDeck";
+import { ControlBar, SideControl, Thumbnail } from "../crt/ControlBar";
 import PrimaryButton from "../crt/PrimaryButton";
 import AdjustSheet from "./AdjustSheet";
 import SourcePicture from "./SourcePicture";
@@ -45,7 +45,7 @@ function SendButton() {
   );
 }
 
-export default function TransmitDeck() {
+export default function TransmitControlBar() {
   const source = useTxJob((job) => job.source);
   const adjustments = useTxJob((job) => job.adjustments);
   const isSending = useIsSending();
@@ -55,7 +55,7 @@ export default function TransmitDeck() {
 
   return (
     <>
-      <ControlDeck>
+      <ControlBar>
         <SideControl
           label="Adjust"
           disabled={!source || isSending}
@@ -80,7 +80,7 @@ export default function TransmitDeck() {
         >
           <SwitchIndicator value={headerToneEnabled} />
         </SideControl>
-      </ControlDeck>
+      </ControlBar>
       {openSheetId && <AdjustSheet onClose={closeSheet} />}
     </>
   );

@@ -10,7 +10,7 @@ import { MIN_SAVED_ROW_COUNT } from "../../hooks/receive/createWaterfall";
 import { selectIsActive } from "../../hooks/receive/rxSessionReducer";
 import { usePendingAction } from "../../hooks/usePendingAction";
 import Icon from "../common/Icon";
-import { ControlDeck, SideControl, Thumbnail } from "../crt/ControlDeck";
+import { ControlBar, SideControl, Thumbnail } from "../crt/ControlBar";
 import PrimaryButton from "../crt/PrimaryButton";
 import CapturePicture from "./CapturePicture";
 
@@ -49,17 +49,17 @@ function LastPictureButton() {
   );
 }
 
-export default function ReceiveDeck() {
+export default function ReceiveControlBar() {
   const reception = useReception();
   const canSave = useWaterfallView((view) => view.rowCount >= MIN_SAVED_ROW_COUNT);
   const [saveWaterfall, isSaving] = usePendingAction(reception.saveWaterfall);
   return (
-    <ControlDeck>
+    <ControlBar>
       <LastPictureButton />
       <StartButton />
       <SideControl label="Save" disabled={!canSave || isSaving} onPress={saveWaterfall}>
         <Icon name="download-outline" size={22} />
       </SideControl>
-    </ControlDeck>
+    </ControlBar>
   );
 }
